@@ -1,0 +1,52 @@
+import type { InsightsContent } from './insights';
+import type { Recording, Visibility } from './recordings';
+
+export const SHARE_SLUG_LENGTH = 10;
+export const MIN_PASSWORD_LENGTH = 4;
+export const MAX_PASSWORD_LENGTH = 64;
+export const MAX_THUMBNAILS_PER_SIGNING = 50;
+
+/** How a viewer stands to a recording. A guest has only its link, and can't read Firestore. */
+export type ViewerRole = 'owner' | 'member' | 'guest';
+
+type ShownField =
+  | 'title'
+  | 'ownerName'
+  | 'kind'
+  | 'aspect'
+  | 'shareUrl'
+  | 'status'
+  | 'failureReason'
+  | 'partial'
+  | 'version'
+  | 'durationMs'
+  | 'masterReady'
+  | 'insightsState'
+  | 'viewCount'
+  | 'createdAt';
+
+export interface OpenedRecording extends Pick<Recording, ShownField> {
+  recordingId: string;
+  role: ViewerRole;
+  playbackUrl: string | null;
+  thumbnailUrl: string | null;
+  captionsUrl: string | null;
+  /** How long the three URLs last from now. */
+  urlLifetimeMs: number;
+  insights: InsightsContent | null;
+}
+
+export interface SharingChange {
+  visibility?: Visibility;
+  /** Null clears the password. */
+  password?: string | null;
+  spaceId?: string | null;
+}
+
+export interface SharingApi {
+  openRecording(request: { shareSlug: string; password?: string }): OpenedRecording;
+  /** Leaves out each recording that has no thumbnail or that is not in the caller's library. */
+  signThumbnails(request: { recordingIds: string[] }): { urls: Record<string, string> };
+  setSharing(request: SharingChange & { recordingId: string }): void;
+  deleteRecording(request: { recordingId: string }): void;
+}
