@@ -1,0 +1,4 @@
+export interface DeviceInfo {
+  appVersion: string;
+  freeDiskBytes(): Promise<number>;
+}
