@@ -1,6 +1,13 @@
+import Joi from 'joi';
+import { idSchema } from './fields';
 import type { Recording } from './recordings';
 import type { LibraryContext } from './teams';
 import type { Range } from './timeline';
+
+export * from './captions';
+
+export const MAX_SEARCH_LENGTH = 120;
+export const MAX_SEARCH_HITS = 30;
 
 export interface TranscriptLine extends Range {
   text: string;
@@ -30,5 +37,12 @@ export interface SearchHit {
 }
 
 export interface InsightsApi {
+  /** The newest recordings of the context that hold every word of the query. */
   searchRecordings(request: LibraryContext & { query: string }): { hits: SearchHit[] };
 }
+
+export const searchRecordingsSchema = Joi.object({
+  orgId: idSchema.allow(null).default(null),
+  spaceId: idSchema.allow(null).default(null),
+  query: Joi.string().trim().allow('').max(MAX_SEARCH_LENGTH).required(),
+});
