@@ -1,5 +1,22 @@
+import { getRecordingStatsSchema, getStatsSchema } from '@showfinch/contracts';
 import type { CloudFunctions, Definer } from '../core/define';
+import { followComment } from './follow-comment';
+import { followInvitation, followNewUser } from './follow-invitation';
+import { followReaction } from './follow-reaction';
+import { followRecording } from './follow-recording';
+import { getRecordingStats, getStats } from './stats';
 
-export function activityFunctions(_define: Definer): CloudFunctions {
-  return {};
+export function activityFunctions(define: Definer): CloudFunctions {
+  return {
+    getStats: define.callable<'getStats'>(getStatsSchema, getStats),
+    getRecordingStats: define.callable<'getRecordingStats'>(
+      getRecordingStatsSchema,
+      getRecordingStats,
+    ),
+    followComment: define.trigger('recordings/{recordingId}/comments/{id}', followComment),
+    followReaction: define.trigger('recordings/{recordingId}/reactions/{id}', followReaction),
+    followRecording: define.trigger('recordings/{id}', followRecording),
+    followInvitation: define.trigger('invitations/{id}', followInvitation),
+    followNewUser: define.trigger('users/{id}', followNewUser),
+  };
 }

@@ -1,0 +1,58 @@
+import type { InboxItem, RecordingNews } from '@showfinch/contracts';
+import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
+import { recordings, users, type Doc } from '../core/collections';
+import { membershipOf } from '../teams/membership';
+import { daysFromNow } from './days';
+import { itemAbout } from './inbox';
+
+const INBOX_DAYS = 90;
+
+type Told = 'kind' | 'recordingId' | 'actorId' | 'commentId' | 'timestampMs' | 'excerpt';
+
+export interface News extends Pick<RecordingNews, Told> {
+  /** The recording, comment or reaction that it tells of. */
+  subject: DocumentReference;
+  /** A reader has one item for each topic. */
+  topic: string;
+  /** Whether it takes the place of the topic's earlier item. By default that one stays. */
+  replaces?: (earlier: Doc<InboxItem>) => boolean;
+}
+
+/**
+ * Puts news of a recording in a reader's inbox. A trigger may run long after its event, so all that
+ * the item rests on is read again in the transaction that writes it.
+ */
+export async function tell(db: Firestore, readerId: string, news: News): Promise<void> {
+  const { subject, topic, replaces, ...told } = news;
+  if (readerId === told.actorId) return;
+  const itemRef = itemAbout(db, readerId, topic);
+
+  await db.runTransaction(async (transaction) => {
+    const [earlier, source, recording, actor, reader] = await Promise.all([
+      transaction.get(itemRef).then((found) => found.data()),
+      transaction.get(subject).then((found) => found.data()),
+      transaction.get(recordings(db).doc(told.recordingId)).then((found) => found.data()),
+      transaction.get(users(db).doc(told.actorId)).then((found) => found.data()),
+      transaction.get(users(db).doc(readerId)).then((found) => found.data()),
+    ]);
+    if (earlier && !replaces?.(earlier)) return;
+    if (!source || source.deleted || !recording || !actor || !reader) return;
+
+    const isOwner = recording.ownerId === readerId;
+    if (!isOwner) {
+      if (!recording.orgId || !recording.spaceId) return;
+      if (!(await transaction.get(membershipOf(db, recording.orgId, readerId))).exists) return;
+    }
+
+    transaction.set(itemRef, {
+      ...told,
+      actorName: actor.displayName,
+      recordingTitle: recording.title,
+      shareSlug: recording.shareSlug,
+      orgId: isOwner ? null : recording.orgId,
+      read: false,
+      createdAt: Timestamp.now(),
+      expiresAt: daysFromNow(INBOX_DAYS),
+    });
+  });
+}
