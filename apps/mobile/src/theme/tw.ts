@@ -1,0 +1,20 @@
+import { create } from 'twrnc';
+import { colors } from './colors';
+
+export const tw = create({
+  theme: {
+    colors,
+    extend: {
+      borderRadius: {
+        tile: '11px',
+        chip: '12px',
+        control: '14px',
+        track: '16px',
+        card: '18px',
+        bar: '22px',
+        sheet: '24px',
+      },
+      maxWidth: { dialog: '420px', page: '680px' },
+    },
+  },
+});
