@@ -1,0 +1,17 @@
+import type { Clipboard } from './clipboard';
+import type { DeviceInfo } from './device-info';
+import type { AppStorage, KeyValueStore } from './key-value-store';
+import type { Links } from './links';
+import type { Network } from './network';
+
+export interface CorePorts {
+  clipboard: Clipboard;
+  deviceInfo: DeviceInfo;
+  keychain: KeyValueStore;
+  links: Links;
+  network: Network;
+  storage: AppStorage;
+}
+
+/** All that the app asks of the phone. An entry point hands these in. */
+export type Ports = CorePorts;

@@ -1,0 +1,80 @@
+import {
+  MAX_THUMBNAILS_PER_SIGNING,
+  type LibraryContext,
+  type OpenedRecording,
+  type Recording,
+} from '@showfinch/contracts';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  updateDoc,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import { batched } from '../utils/batch';
+import type { Backend } from './backend';
+import { call } from './call';
+import { rethrow } from './firebase-errors';
+import { liveDocument, liveQuery, type Live } from './live';
+
+export interface LibraryView {
+  uid: string;
+  context: LibraryContext;
+  /** Null shows every folder. */
+  folderId: string | null;
+  count: number;
+}
+
+/** A space's recordings, or in My Caps all that the user owns. */
+export function recordingsIn({ db }: Backend, uid: string, context: LibraryContext): Query {
+  const recordings = collection(db, 'recordings');
+  const { orgId, spaceId } = context;
+  return spaceId
+    ? query(recordings, where('orgId', '==', orgId), where('spaceId', '==', spaceId))
+    : query(recordings, where('ownerId', '==', uid));
+}
+
+export function liveLibrary(backend: Backend, view: LibraryView): Live<Recording[]> {
+  const all = recordingsIn(backend, view.uid, view.context);
+  const shown = view.folderId ? query(all, where('folderId', '==', view.folderId)) : all;
+  return liveQuery(query(shown, orderBy('createdAt', 'desc'), limit(view.count)));
+}
+
+export function liveRecording({ db }: Backend, recordingId: string): Live<Recording | null> {
+  return liveDocument(doc(db, 'recordings', recordingId));
+}
+
+export function updateRecording(
+  { db }: Backend,
+  recordingId: string,
+  change: Pick<Recording, 'title'> | Pick<Recording, 'folderId'>,
+): Promise<void> {
+  const fields = { ...change, updatedAt: serverTimestamp() };
+  return updateDoc(doc(db, 'recordings', recordingId), fields).catch(rethrow);
+}
+
+export async function deleteRecording(backend: Backend, recordingId: string): Promise<void> {
+  await call(backend, 'deleteRecording', { recordingId });
+}
+
+export function openRecording(
+  backend: Backend,
+  shareSlug: string,
+  password?: string,
+): Promise<OpenedRecording> {
+  return call(backend, 'openRecording', password ? { shareSlug, password } : { shareSlug });
+}
+
+export type ThumbnailSigner = (recordingId: string) => Promise<string | null>;
+
+/** The cards that appear together share one call. */
+export function createThumbnailSigner(backend: Backend): ThumbnailSigner {
+  return batched(MAX_THUMBNAILS_PER_SIGNING, async (recordingIds) => {
+    const { urls } = await call(backend, 'signThumbnails', { recordingIds });
+    return urls;
+  });
+}

@@ -1,0 +1,72 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Ports } from '../ports/ports';
+import type { Backend } from '../services/backend';
+import { createThumbnailSigner, type ThumbnailSigner } from '../services/recordings-service';
+import { errorCodeOf } from '../utils/app-error';
+import { createLinkStore, type LinkStore } from './link-store';
+import { createNetworkStore, type NetworkStore } from './network-store';
+import { createOfflineCache, type OfflineCache } from './offline-cache';
+import { keepSession } from './session-keeper';
+import { createSessionStore, type SessionStore } from './session-store';
+import { createToastStore, type ToastStore } from './toast-store';
+
+/** The app without its screens. It outlives them, so uploads go on after a crash or with none. */
+export interface Runtime {
+  backend: Backend;
+  ports: Ports;
+  session: SessionStore;
+  network: NetworkStore;
+  openedLink: LinkStore;
+  toasts: ToastStore;
+  queries: QueryClient;
+  offlineCache: OfflineCache;
+  signThumbnail: ThumbnailSigner;
+  stop(): void;
+}
+
+export function createRuntime(backend: Backend, ports: Ports): Runtime {
+  const session = createSessionStore();
+  const network = createNetworkStore();
+  const openedLink = createLinkStore();
+  const queries = createQueryClient();
+  const offlineCache = createOfflineCache(ports.storage);
+
+  const stops = [
+    ports.network.watch((isOnline) => {
+      network.setState({ isOnline });
+      if (isOnline) void retryFailedQueries(queries);
+    }),
+    ports.links.watch((url) => openedLink.setState({ url })),
+    session.subscribe(({ user }, previous) => {
+      if (user || !previous.user) return;
+      queries.clear();
+      void offlineCache.remove(() => true);
+    }),
+    keepSession(session, backend, ports),
+    () => queries.clear(),
+  ];
+
+  return {
+    backend,
+    ports,
+    session,
+    network,
+    openedLink,
+    toasts: createToastStore(),
+    queries,
+    offlineCache,
+    signThumbnail: createThumbnailSigner(backend),
+    stop: () => stops.forEach((stop) => stop()),
+  };
+}
+
+function createQueryClient(): QueryClient {
+  // A refusal would only be repeated, and a lost connection is retried when it returns.
+  const retry = (failures: number, error: Error): boolean =>
+    failures < 2 && errorCodeOf(error) === 'unknown';
+  return new QueryClient({ defaultOptions: { queries: { retry }, mutations: { gcTime: 0 } } });
+}
+
+function retryFailedQueries(queries: QueryClient): Promise<void> {
+  return queries.refetchQueries({ type: 'active', predicate: ({ state }) => state.error !== null });
+}
