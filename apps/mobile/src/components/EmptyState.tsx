@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { tw } from '../theme/tw';
+import { Card } from './Card';
+import { IconTile } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  title: string;
+  text: string;
+  /** The next action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, text, children }: EmptyStateProps): ReactNode {
+  return (
+    <Card style={tw`w-full max-w-page items-center self-center px-5 py-7`}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <Text role="heading" variant="header" style={tw`text-center`}>
+        {title}
+      </Text>
+      <Text color="secondary" style={tw`max-w-80 text-center`}>
+        {text}
+      </Text>
+      {children && <View style={tw`mt-1 w-full max-w-72 gap-2`}>{children}</View>}
+    </Card>
+  );
+}
