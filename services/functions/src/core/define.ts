@@ -11,6 +11,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import type { Schema } from 'joi';
 import { findCaller, type Caller } from './caller';
+import { clientAddress, type Client } from './client';
 import type { Doc } from './collections';
 import { Refusal } from './refusal';
 import type { Server } from './server';
@@ -24,6 +25,7 @@ type Handler<Name extends CallableName, Who> = (
   server: Server,
   caller: Who,
   request: RequestOf<Name>,
+  client: Client,
 ) => Promise<ResponseOf<Name>>;
 
 type HttpArguments = Parameters<Parameters<typeof onRequest>[0]>;
@@ -42,11 +44,20 @@ export interface DocumentChange<Document> {
   after: Doc<Document> | undefined;
 }
 
+/** What differs between the places where the functions run. */
+export interface Hosting {
+  secrets: GlobalOptions['secrets'];
+  /** How many tasks of one kind may run at the same time. */
+  tasksAtOnce: number;
+}
+
 /** Turns plain handlers into Cloud Functions, so that no handler knows how it is deployed. */
 export class Definer {
+  private server: Server | undefined;
+
   constructor(
-    private readonly getServer: () => Server,
-    private readonly secrets: GlobalOptions['secrets'],
+    private readonly createServer: () => Server,
+    private readonly hosting: Hosting,
   ) {}
 
   /** A callable for signed-in users. */
@@ -55,9 +66,9 @@ export class Definer {
     handler: Handler<Name, Caller>,
     size: Size = 'request',
   ): CloudFunction {
-    const signedInHandler: Handler<Name, Caller | null> = (server, caller, request) => {
+    const signedInHandler: Handler<Name, Caller | null> = (server, caller, request, client) => {
       if (!caller) throw new Refusal('signedOut');
-      return handler(server, caller, request);
+      return handler(server, caller, request, client);
     };
     return this.openCallable(schema, signedInHandler, size);
   }
@@ -68,11 +79,12 @@ export class Definer {
     handler: Handler<Name, Caller | null>,
     size: Size = 'request',
   ): CloudFunction {
-    return onCall(this.options(size), async ({ auth, data }) => {
+    return onCall(this.options(size), async ({ auth, data, rawRequest }) => {
       const server = this.getServer();
       const caller = await findCaller(server.db, auth?.uid);
       if (auth && !caller) throw new Refusal('signedOut');
-      return handler(server, caller, validated<RequestOf<Name>>(schema, data));
+      const request = validated<RequestOf<Name>>(schema, data);
+      return handler(server, caller, request, { address: clientAddress(rawRequest) });
     });
   }
 
@@ -85,6 +97,7 @@ export class Definer {
       ...this.options(size),
       timeoutSeconds: TASK_DEADLINE_SECONDS,
       retryConfig: { maxAttempts: TASK_ATTEMPTS, minBackoffSeconds: 5 },
+      rateLimits: { maxConcurrentDispatches: this.hosting.tasksAtOnce },
     };
     return onTaskDispatched<Payload>(options, ({ data, retryCount }) =>
       handler(this.getServer(), data, { isLast: retryCount >= TASK_ATTEMPTS - 1 }),
@@ -120,8 +133,14 @@ export class Definer {
     );
   }
 
+  /** Built at the first request, since Firebase also loads the functions without any settings. */
+  private getServer(): Server {
+    this.server ??= this.createServer();
+    return this.server;
+  }
+
   private options(size: Size): (typeof SIZES)[Size] & Pick<GlobalOptions, 'secrets'> {
-    return { ...SIZES[size], secrets: this.secrets };
+    return { ...SIZES[size], secrets: this.hosting.secrets };
   }
 }
 

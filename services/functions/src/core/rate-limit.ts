@@ -41,6 +41,11 @@ export async function spend(
   });
 }
 
+/** Gives back a use that bought nothing. */
+export function refund(db: Firestore, limit: RateLimit, subject: string): Promise<void> {
+  return spend(db, limit, subject, -1);
+}
+
 export async function renew(db: Firestore, limit: RateLimit, subject: string): Promise<void> {
   await windowOf(db, limit, subject).delete();
 }

@@ -3,10 +3,11 @@ import { HttpsError } from 'firebase-functions/https';
 
 /** The one error that a handler throws on purpose. Clients read `details.code`. */
 export class Refusal extends HttpsError {
-  declare readonly details: RefusalDetails;
+  override readonly details: RefusalDetails;
 
   constructor(code: RefusalCode, more: { message?: string; retryAfterSeconds?: number } = {}) {
-    const { message = code, ...details } = more;
-    super(REFUSAL_STATUS[code], message, { code, ...details });
+    const { message = code, ...rest } = more;
+    super(REFUSAL_STATUS[code], message);
+    this.details = { code, ...rest };
   }
 }
