@@ -4,6 +4,7 @@ import { emailSchema, refusedAs } from './fields';
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_GUESSES = 5;
+export const RESEND_WAIT_SECONDS = 30;
 
 export interface SignInApi {
   requestCode(request: { email: string }): void;
