@@ -1,23 +1,30 @@
 // A test's file name says what it needs: `.tsx` renders React Native, `.emulator.` the backend.
 const shared = {
-  roots: ['apps/mobile', 'packages', 'services', 'dev', 'tests'].map((root) => `<rootDir>/${root}`),
-  modulePathIgnorePatterns: ['/dist/package.json'],
+  modulePathIgnorePatterns: ['<rootDir>/.local/', '/dist/package.json'],
 };
 
 const onNode = {
   ...shared,
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!llama-tokenizer-js/)'],
   transform: {
-    '\\.tsx?$': [
+    '\\.[jt]sx?$': [
       'babel-jest',
       { presets: [['@babel/env', { targets: { node: 'current' } }], '@babel/typescript'] },
     ],
   },
 };
 
+// Jest runs these once, and only if a test of such a project is among those to run.
+const withBackend = {
+  globalSetup: '<rootDir>/dev/testing/global-setup.ts',
+  globalTeardown: '<rootDir>/dev/testing/global-teardown.ts',
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...onNode, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
+    { ...onNode, ...withBackend, displayName: 'server', testMatch: ['**/*.emulator.test.ts'] },
   ],
 };
