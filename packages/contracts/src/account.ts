@@ -1,3 +1,5 @@
+import Joi from 'joi';
+
 /** `users/{uid}`. The name is empty until the first sign-in has asked for it. */
 export interface User {
   id: string;
@@ -9,3 +11,5 @@ export interface User {
 export interface AccountApi {
   deleteAccount(request: null): void;
 }
+
+export const deleteAccountSchema = Joi.object({}).allow(null);

@@ -1,10 +1,14 @@
+import Joi from 'joi';
+import { idSchema, refusedAs } from './fields';
 import type { InsightsContent } from './insights';
-import type { Recording, Visibility } from './recordings';
+import { recordingIdSchema, type Recording, type Visibility } from './recordings';
 
 export const SHARE_SLUG_LENGTH = 10;
 export const MIN_PASSWORD_LENGTH = 4;
 export const MAX_PASSWORD_LENGTH = 64;
 export const MAX_THUMBNAILS_PER_SIGNING = 50;
+/** How long a URL from `signThumbnails` lasts. */
+export const THUMBNAIL_URL_LIFETIME_MS = 60 * 60 * 1000;
 
 /** How a viewer stands to a recording. A guest has only its link, and can't read Firestore. */
 export type ViewerRole = 'owner' | 'member' | 'guest';
@@ -50,3 +54,33 @@ export interface SharingApi {
   setSharing(request: SharingChange & { recordingId: string }): void;
   deleteRecording(request: { recordingId: string }): void;
 }
+
+export const shareSlugSchema = refusedAs(
+  'notFound',
+  Joi.string()
+    .pattern(/^[\w-]+$/)
+    .length(SHARE_SLUG_LENGTH),
+);
+
+export const passwordSchema = refusedAs(
+  'invalidPassword',
+  Joi.string().normalize('NFC').min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+);
+
+export const openRecordingSchema = Joi.object({
+  shareSlug: shareSlugSchema.required(),
+  password: Joi.string().empty(Joi.valid('', null)),
+});
+
+export const signThumbnailsSchema = Joi.object({
+  recordingIds: Joi.array().items(recordingIdSchema).max(MAX_THUMBNAILS_PER_SIGNING).required(),
+});
+
+export const deleteRecordingSchema = Joi.object({ recordingId: recordingIdSchema.required() });
+
+export const setSharingSchema = Joi.object({
+  recordingId: recordingIdSchema.required(),
+  visibility: Joi.valid('public', 'private'),
+  password: passwordSchema.allow(null),
+  spaceId: idSchema.allow(null),
+});

@@ -1,3 +1,10 @@
+import Joi from 'joi';
+import type { RefusalCode } from './errors';
+import { emailSchema, idSchema, nameSchema } from './fields';
+
+export const INVITATION_LIFETIME_DAYS = 14;
+export const MAX_INVITATIONS_AT_ONCE = 50;
+
 /** `organizations/{id}` */
 export interface Organization {
   id: string;
@@ -48,6 +55,13 @@ export function membershipId(orgId: string, uid: string): string {
   return `${orgId}_${uid}`;
 }
 
+/** The recordings in an organization's spaces: all of them, one space's or one member's. */
+export interface SharedRecordings {
+  orgId: string;
+  spaceId?: string;
+  userId?: string;
+}
+
 export interface TeamsApi {
   createOrganization(request: { name: string }): { orgId: string; spaceId: string };
   renameOrganization(request: { orgId: string; name: string }): void;
@@ -61,4 +75,31 @@ export interface TeamsApi {
   inviteMembers(request: { orgId: string; emails: string[] }): void;
   withdrawInvitation(request: { invitationId: string }): void;
   answerInvitation(request: { invitationId: string; accept: boolean }): void;
+  /** How many would go back to My Caps if that organization, space or member went. */
+  countSharedRecordings(request: SharedRecordings): { count: number };
 }
+
+const id = idSchema.required();
+const name = nameSchema.required();
+const emails = Joi.array()
+  .items(emailSchema)
+  .min(1)
+  .max(MAX_INVITATIONS_AT_ONCE)
+  .message('tooManyInvitations' satisfies RefusalCode)
+  .required();
+
+export const teamSchemas: Record<keyof TeamsApi, Joi.Schema> = {
+  createOrganization: Joi.object({ name }),
+  renameOrganization: Joi.object({ orgId: id, name }),
+  transferOrganization: Joi.object({ orgId: id, userId: id }),
+  deleteOrganization: Joi.object({ orgId: id }),
+  leaveOrganization: Joi.object({ orgId: id }),
+  removeMember: Joi.object({ orgId: id, userId: id }),
+  createSpace: Joi.object({ orgId: id, name }),
+  renameSpace: Joi.object({ spaceId: id, name }),
+  deleteSpace: Joi.object({ spaceId: id }),
+  inviteMembers: Joi.object({ orgId: id, emails }),
+  withdrawInvitation: Joi.object({ invitationId: id }),
+  answerInvitation: Joi.object({ invitationId: id, accept: Joi.boolean().required() }),
+  countSharedRecordings: Joi.object({ orgId: id, spaceId: idSchema, userId: idSchema }),
+};

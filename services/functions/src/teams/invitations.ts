@@ -1,6 +1,17 @@
-import type { Invitation } from '@showfinch/contracts';
-import type { Firestore } from 'firebase-admin/firestore';
-import { invitations, type Doc } from '../core/collections';
+import { INVITATION_LIFETIME_DAYS, type Invitation, type RequestOf } from '@showfinch/contracts';
+import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import type { Caller } from '../core/caller';
+import { invitations, memberships, organizations, type Doc } from '../core/collections';
+import { sha256 } from '../core/digest';
+import { spend, type RateLimit } from '../core/rate-limit';
+import { Refusal } from '../core/refusal';
+import type { Server } from '../core/server';
+import { newMembership } from './found-organization';
+import { invitationMail } from './invitation-mail';
+import { membershipOf, requireOwner } from './membership';
+
+const DAY_SECONDS = 24 * 60 * 60;
+const INVITATIONS: RateLimit = { name: 'invitations', uses: 100, windowSeconds: DAY_SECONDS };
 
 /** Firestore removes an expired invitation up to a day late. */
 function isPending(invitation: Doc<Invitation>): boolean {
@@ -10,4 +21,72 @@ function isPending(invitation: Doc<Invitation>): boolean {
 export async function hasPendingInvitation(db: Firestore, email: string): Promise<boolean> {
   const { docs } = await invitations(db).where('email', '==', email).get();
   return docs.some((invitation) => isPending(invitation.data()));
+}
+
+/** Passes over members. Inviting an address again renews its invitation and mails it again. */
+export async function inviteMembers(
+  { db, mailer }: Server,
+  caller: Caller,
+  { orgId, emails }: RequestOf<'inviteMembers'>,
+): Promise<void> {
+  await requireOwner(db, orgId, caller.uid);
+  const organization = (await organizations(db).doc(orgId).get()).data();
+  if (!organization) throw new Refusal('notFound');
+  const invitees = await withoutMembers(db, orgId, emails);
+  await spend(db, INVITATIONS, caller.uid, invitees.length);
+
+  const invite = async (email: string): Promise<void> => {
+    const invitation: Doc<Invitation> = {
+      orgId,
+      orgName: organization.name,
+      email,
+      inviterId: caller.uid,
+      inviterName: caller.displayName || caller.email,
+      createdAt: Timestamp.now(),
+      expiresAt: Timestamp.fromMillis(Date.now() + INVITATION_LIFETIME_DAYS * DAY_SECONDS * 1000),
+    };
+    await invitations(db)
+      .doc(sha256(`${orgId}:${email}`))
+      .set(invitation);
+    await mailer.send(invitationMail(invitation));
+  };
+  // One at a time, since mail servers turn away a burst of connections.
+  for (const email of invitees) await invite(email);
+}
+
+async function withoutMembers(db: Firestore, orgId: string, emails: string[]): Promise<string[]> {
+  const newcomers = new Set(emails);
+  const members = await memberships(db).where('orgId', '==', orgId).get();
+  members.forEach((member) => newcomers.delete(member.data().email));
+  return [...newcomers];
+}
+
+export async function withdrawInvitation(
+  { db }: Server,
+  { uid }: Caller,
+  { invitationId }: RequestOf<'withdrawInvitation'>,
+): Promise<void> {
+  const ref = invitations(db).doc(invitationId);
+  const invitation = (await ref.get()).data();
+  if (!invitation) throw new Refusal('notFound');
+  await requireOwner(db, invitation.orgId, uid);
+  await ref.delete();
+}
+
+export function answerInvitation(
+  { db }: Server,
+  caller: Caller,
+  { invitationId, accept }: RequestOf<'answerInvitation'>,
+): Promise<void> {
+  const ref = invitations(db).doc(invitationId);
+  return db.runTransaction(async (transaction) => {
+    const invitation = (await transaction.get(ref)).data();
+    if (invitation?.email !== caller.email || !isPending(invitation)) throw new Refusal('notFound');
+    const { orgId } = invitation;
+    const membership = await transaction.get(membershipOf(db, orgId, caller.uid));
+    if (accept && !membership.exists) {
+      transaction.create(membership.ref, newMembership(orgId, caller, 'member'));
+    }
+    transaction.delete(ref);
+  });
 }
