@@ -2,18 +2,21 @@ import type { Recording, ViewerRole } from '@showfinch/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Caller } from '../core/caller';
 import { recordings, type Doc } from '../core/collections';
-import { renew, spend, type RateLimit } from '../core/rate-limit';
+import { refund, spend, type RateLimit } from '../core/rate-limit';
 import { Refusal } from '../core/refusal';
 import { isMember } from '../teams/membership';
 import { isRightPassword, issueUnlock, isValidUnlock, passwordLockOf } from './password-lock';
 
 export const PASSWORD_GUESSES: RateLimit = { name: 'password', uses: 10, windowSeconds: 10 * 60 };
+const GUESSES_BY_GATEWAY: RateLimit = { ...PASSWORD_GUESSES, name: 'passwordGateway', uses: 100 };
 
 /** Someone who holds a link, with whatever they bring to be let in. */
 export interface Visitor {
   caller: Caller | null;
   /** Their network address, which tells signed-out guessers apart. */
   address: string;
+  /** The address of the proxy that reported theirs, if one did. */
+  gateway?: string;
   password?: string;
   /** From an earlier `Admission`. */
   unlock?: string;
@@ -63,17 +66,20 @@ export function isOpenToAnyone(recording: Doc<Recording>): boolean {
 async function passPasswordLock(
   db: Firestore,
   recordingId: string,
-  { caller, address, password, unlock }: Visitor,
+  { caller, address, gateway = address, password, unlock }: Visitor,
 ): Promise<string> {
   const lock = (await passwordLockOf(db, recordingId).get()).data();
   if (lock && unlock && isValidUnlock(lock, unlock)) return unlock;
   if (!lock || !password) throw new Refusal('passwordRequired');
 
-  // Each guesser has an allowance of their own, so none can lock the others out. It is spent
-  // before the check, so that guesses sent all at once can't outrun it.
-  const guesser = `${recordingId}:${caller?.uid ?? address}`;
-  await spend(db, PASSWORD_GUESSES, guesser);
+  // Each guesser has an allowance of their own, so none can lock the others out. The wider one
+  // holds someone who poses as many. Both are spent first, so a burst of guesses can't outrun them.
+  const allowances = [
+    [PASSWORD_GUESSES, `${recordingId}:${gateway}:${caller?.uid ?? address}`],
+    [GUESSES_BY_GATEWAY, `${recordingId}:${gateway}`],
+  ] as const;
+  for (const [limit, subject] of allowances) await spend(db, limit, subject);
   if (!(await isRightPassword(lock, password))) throw new Refusal('wrongPassword');
-  await renew(db, PASSWORD_GUESSES, guesser);
+  await Promise.all(allowances.map(([limit, subject]) => refund(db, limit, subject)));
   return issueUnlock(lock);
 }
