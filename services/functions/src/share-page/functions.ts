@@ -1,5 +1,6 @@
 import type { CloudFunctions, Definer } from '../core/define';
+import { serveSharePage } from './serve';
 
-export function sharePageFunctions(_define: Definer): CloudFunctions {
-  return {};
+export function sharePageFunctions(define: Definer): CloudFunctions {
+  return { sharePage: define.http(serveSharePage) };
 }

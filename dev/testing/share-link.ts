@@ -1,0 +1,81 @@
+import type { Page } from 'playwright-core';
+import { launchChromium } from './chromium';
+import { waitFor } from './wait-for';
+
+const SIGNS = {
+  video: 'video',
+  photo: '.stage img',
+  password: 'input[type="password"]',
+  private: 'h2:has-text("is private")',
+  processing: 'h2:has-text("is processing")',
+  failed: 'h2:has-text("failed")',
+  notFound: 'h2:has-text("not found")',
+};
+
+export type Shown = keyof typeof SIGNS;
+
+export interface LinkVisit {
+  shows: Shown;
+  /** All the text that the viewer sees. */
+  text: string;
+  /** The video, once it has played a little, or the photo. */
+  media: { url: string; width: number; height: number; durationSeconds: number } | null;
+}
+
+interface VisitOptions {
+  password?: string;
+  /** Stays on the page, which refreshes itself, until it shows this. */
+  until?: Shown;
+}
+
+/** Opens a share link in a new Chromium that is signed in nowhere, and plays what it finds. */
+export async function visitLink(url: string, options: VisitOptions = {}): Promise<LinkVisit> {
+  const browser = await launchChromium();
+  try {
+    const page = await browser.newPage();
+    page.setDefaultTimeout(90_000);
+    await page.goto(url);
+    if (options.password) await enterPassword(page, options.password);
+    if (options.until) await page.locator(SIGNS[options.until]).waitFor();
+    const shows = await shownBy(page);
+    const text = await page.locator('body').innerText();
+    if (shows === 'video') return { shows, text, media: await playVideo(page) };
+    return { shows, text, media: shows === 'photo' ? await loadPhoto(page) : null };
+  } finally {
+    await browser.close();
+  }
+}
+
+export async function enterPassword(page: Page, password: string): Promise<void> {
+  await page.getByLabel('Password').fill(password);
+  const answered = page.waitForEvent('load');
+  await page.getByRole('button', { name: 'Watch' }).click();
+  await answered;
+}
+
+export function shownBy(page: Page): Promise<Shown> {
+  const look = async (): Promise<Shown | null> => {
+    for (const [shown, sign] of Object.entries(SIGNS)) {
+      if (await page.locator(sign).isVisible()) return shown as Shown;
+    }
+    return null;
+  };
+  return waitFor(look, { what: `a share page at ${page.url()}` });
+}
+
+export function playVideo(page: Page): Promise<LinkVisit['media']> {
+  return page.locator(SIGNS.video).evaluate(async (video: HTMLVideoElement) => {
+    await video.play();
+    await new Promise((resolve) => video.addEventListener('timeupdate', resolve));
+    const { currentSrc, videoWidth, videoHeight, duration } = video;
+    return { url: currentSrc, width: videoWidth, height: videoHeight, durationSeconds: duration };
+  });
+}
+
+function loadPhoto(page: Page): Promise<LinkVisit['media']> {
+  return page.locator(SIGNS.photo).evaluate(async (photo: HTMLImageElement) => {
+    await photo.decode();
+    const { src, naturalWidth, naturalHeight } = photo;
+    return { url: src, width: naturalWidth, height: naturalHeight, durationSeconds: 0 };
+  });
+}
