@@ -1,0 +1,99 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import {
+  MediaPlayerIdleReason,
+  MediaPlayerState,
+  MediaStreamType,
+  useRemoteMediaClient,
+  type MediaLoadRequest,
+  type MediaStatus,
+  type MediaTrack,
+} from 'react-native-google-cast';
+import type { ReceiverProps } from '../ports/cast';
+
+const CAPTIONS: MediaTrack = {
+  id: 1,
+  type: 'text',
+  subtype: 'captions',
+  contentType: 'text/vtt',
+  language: 'und',
+};
+
+// A command fails when the session ends under it, and the session's own event tells of that.
+function ignore(): void {}
+
+export function CastReceiver(props: ReceiverProps): null {
+  const { ref, source, isPaused, rate, captionsUrl, showsCaptions, events } = props;
+  const client = useRemoteMediaClient();
+  const [isLoaded, setIsLoaded] = useState(false);
+  const loadedClient = isLoaded ? client : null;
+
+  function load(startMs: number): void {
+    setIsLoaded(false);
+    client?.loadMedia(loadRequest(props, startMs)).then(() => {
+      setIsLoaded(true);
+      events.onBuffering(false);
+    }, events.onError);
+  }
+
+  useImperativeHandle(ref, () => ({
+    seek(positionMs) {
+      // A receiver lets go of a video that has ended.
+      if (loadedClient) loadedClient.seek({ position: positionMs / 1000 }).catch(ignore);
+      else load(positionMs);
+    },
+  }));
+
+  const loadSource = useEffectEvent(() => load(source.startMs));
+  useEffect(() => loadSource(), [client, source]);
+  useEffect(() => () => void client?.stop().catch(ignore), [client]);
+
+  const report = useEffectEvent(({ playerState, idleReason }: MediaStatus) => {
+    events.onBuffering(playerState === MediaPlayerState.BUFFERING);
+    if (playerState === MediaPlayerState.PLAYING) events.onPausedChange(false);
+    if (playerState === MediaPlayerState.PAUSED) events.onPausedChange(true);
+    if (playerState !== MediaPlayerState.IDLE) return;
+    if (idleReason === MediaPlayerIdleReason.ERROR) events.onError();
+    if (idleReason === MediaPlayerIdleReason.FINISHED || idleReason === MediaPlayerIdleReason.CANCELLED) {
+      setIsLoaded(false);
+      events.onEnd();
+    }
+  });
+
+  useEffect(() => {
+    const subscriptions = [
+      loadedClient?.onMediaStatusUpdated((status) => status && report(status)),
+      loadedClient?.onMediaProgressUpdated((seconds) => events.onProgress(seconds * 1000)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription?.remove());
+  }, [loadedClient, events]);
+
+  useEffect(() => {
+    (isPaused ? loadedClient?.pause() : loadedClient?.play())?.catch(ignore);
+  }, [loadedClient, isPaused]);
+
+  useEffect(() => {
+    loadedClient?.setPlaybackRate(rate).catch(ignore);
+  }, [loadedClient, rate]);
+
+  const hasCaptionsOn = showsCaptions && captionsUrl !== null;
+  useEffect(() => {
+    loadedClient?.setActiveTrackIds(hasCaptionsOn ? [CAPTIONS.id] : []).catch(ignore);
+  }, [loadedClient, hasCaptionsOn]);
+
+  return null;
+}
+
+function loadRequest(props: ReceiverProps, startMs: number): MediaLoadRequest {
+  const { source, isPaused, title, captionsUrl } = props;
+  return {
+    autoplay: !isPaused,
+    startTime: startMs / 1000,
+    mediaInfo: {
+      contentUrl: source.url,
+      contentType: 'video/mp4',
+      streamType: MediaStreamType.BUFFERED,
+      metadata: { type: 'generic', title },
+      mediaTracks: captionsUrl ? [{ ...CAPTIONS, contentId: captionsUrl }] : [],
+    },
+  };
+}
