@@ -23,7 +23,8 @@ function ignore(): void {}
 
 export function CastReceiver(props: ReceiverProps): null {
   const { ref, source, isPaused, rate, captionsUrl, showsCaptions, events } = props;
-  const client = useRemoteMediaClient();
+  // A session is suspended whenever the app leaves the screen, and the TV plays on meanwhile.
+  const client = useRemoteMediaClient({ ignoreSessionUpdatesInBackground: true });
   const [isLoaded, setIsLoaded] = useState(false);
   const loadedClient = isLoaded ? client : null;
 
@@ -53,7 +54,10 @@ export function CastReceiver(props: ReceiverProps): null {
     if (playerState === MediaPlayerState.PAUSED) events.onPausedChange(true);
     if (playerState !== MediaPlayerState.IDLE) return;
     if (idleReason === MediaPlayerIdleReason.ERROR) events.onError();
-    if (idleReason === MediaPlayerIdleReason.FINISHED || idleReason === MediaPlayerIdleReason.CANCELLED) {
+    if (
+      idleReason === MediaPlayerIdleReason.FINISHED ||
+      idleReason === MediaPlayerIdleReason.CANCELLED
+    ) {
       setIsLoaded(false);
       events.onEnd();
     }

@@ -32,7 +32,9 @@ function Search({ onFound }: CastSearchProps): ReactNode {
   }, [devices, hasSearched, onFound]);
 
   // Android looks for receivers only while one of its own buttons is mounted.
-  return Platform.OS === 'android' && <CastButton aria-hidden style={tw`absolute size-px opacity-0`} />;
+  return (
+    Platform.OS === 'android' && <CastButton aria-hidden style={tw`absolute size-px opacity-0`} />
+  );
 }
 
 function AirPlayButton(): ReactNode {
