@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import { idSchema } from './fields';
 import { recordingIdSchema, type Recording } from './recordings';
+import { openRecordingSchema } from './sharing';
 import type { LibraryContext } from './teams';
 
 export const CHART_DAYS = 30;
@@ -14,7 +15,6 @@ export interface RecordingNews extends Actor {
   kind: 'video' | 'comment' | 'reply' | 'reaction';
   recordingId: string;
   recordingTitle: string;
-  shareSlug: string;
   /** The organization through which the reader sees the recording. Null for its owner. */
   orgId: string | null;
   commentId: string | null;
@@ -61,6 +61,8 @@ export interface ActivityApi {
   getStats(request: LibraryContext): Stats;
   getRecordingStats(request: { recordingId: string }): Stats;
 }
+
+export const countViewSchema = openRecordingSchema.keys({ viewerId: idSchema });
 
 export const getStatsSchema = Joi.object({
   orgId: idSchema.allow(null).required(),

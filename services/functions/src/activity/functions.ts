@@ -1,13 +1,15 @@
-import { getRecordingStatsSchema, getStatsSchema } from '@showfinch/contracts';
+import { countViewSchema, getRecordingStatsSchema, getStatsSchema } from '@showfinch/contracts';
 import type { CloudFunctions, Definer } from '../core/define';
 import { followComment } from './follow-comment';
 import { followInvitation, followNewUser } from './follow-invitation';
 import { followReaction } from './follow-reaction';
 import { followRecording } from './follow-recording';
 import { getRecordingStats, getStats } from './stats';
+import { countView } from './views';
 
 export function activityFunctions(define: Definer): CloudFunctions {
   return {
+    countView: define.openCallable<'countView'>(countViewSchema, countView),
     getStats: define.callable<'getStats'>(getStatsSchema, getStats),
     getRecordingStats: define.callable<'getRecordingStats'>(
       getRecordingStatsSchema,

@@ -48,7 +48,6 @@ export async function tell(db: Firestore, readerId: string, news: News): Promise
       ...told,
       actorName: actor.displayName,
       recordingTitle: recording.title,
-      shareSlug: recording.shareSlug,
       orgId: isOwner ? null : recording.orgId,
       read: false,
       createdAt: Timestamp.now(),

@@ -1,11 +1,15 @@
-import { CHART_DAYS, type DayViews, type Recording } from '@showfinch/contracts';
+import { CHART_DAYS, type DayViews, type Recording, type RequestOf } from '@showfinch/contracts';
 import { FieldValue, GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
+import type { Caller } from '../core/caller';
+import type { Client } from '../core/client';
 import { collectionAt, recordings, type Collection } from '../core/collections';
 import { sha256 } from '../core/digest';
+import type { Server } from '../core/server';
+import { admit } from '../sharing/access';
 import { dayOf, daysFromNow } from './days';
 import { tolerate } from './tolerate';
 
-export type Viewer = { uid: string } | { anonymousId: string };
+type Viewer = { uid: string } | { anonymousId: string };
 
 /** One viewer on one day. It is kept only so that they are not counted again that day. */
 interface View {
@@ -25,11 +29,23 @@ const viewsOf = (db: Firestore, recordingId: string): Collection<View> =>
 export const dailyViewsOf = (db: Firestore, recordingId: string): Collection<DailyViews> =>
   collectionAt(db, `recordings/${recordingId}/dailyViews`);
 
+export async function countView(
+  { db }: Server,
+  caller: Caller | null,
+  { shareSlug, password, viewerId }: RequestOf<'countView'>,
+  { address }: Client,
+): Promise<void> {
+  const { recordingId } = await admit(db, shareSlug, { caller, address, password });
+  const viewer = caller ? { uid: caller.uid } : { anonymousId: viewerId ?? address };
+  await recordView(db, recordingId, viewer);
+}
+
 /** Counts a viewer who was let in and started playback: once a day, and never the owner. */
 export async function recordView(
   db: Firestore,
   recordingId: string,
   viewer: Viewer,
+  viewedAt = Timestamp.now(),
 ): Promise<void> {
   const recordingRef = recordings(db).doc(recordingId);
   const recording = (await recordingRef.get()).data();
@@ -37,7 +53,6 @@ export async function recordView(
   if (!recording || recording.ownerId === viewerId) return;
 
   const { ownerId, orgId, spaceId } = recording;
-  const viewedAt = Timestamp.now();
   const day = dayOf(viewedAt.toMillis());
   const viewRef = viewsOf(db, recordingId).doc(sha256(JSON.stringify([day, viewer])));
   const oneMore = FieldValue.increment(1);
