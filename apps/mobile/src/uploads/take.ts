@@ -21,10 +21,10 @@ export interface NewTake extends TakeFacts {
 }
 
 /**
- * `writing`: a recorder still adds to the file. `stopped`: the file is finished. `cut`: so is its
- * list of parts. `delivered`: the server has them all, and the file waits for the master.
+ * `writing`: a recorder still adds to the file. `finished`: the file is whole, and on its way.
+ * `delivered`: the server has every part, and the file is kept until the master is made.
  */
-export type TakePhase = 'writing' | 'stopped' | 'cut' | 'delivered';
+type TakePhase = 'writing' | 'finished' | 'delivered';
 
 /** A recorded or imported file on this phone, as the queue stores it. */
 export interface Take extends NewTake {
@@ -49,4 +49,8 @@ export interface QueuedTake extends TakeFacts {
   totalBytes: number;
   /** From 0 to 1. */
   progress: number;
+}
+
+export function isRecorded({ kind }: Pick<Take, 'kind'>): boolean {
+  return kind === 'camera' || kind === 'screen';
 }
