@@ -1,0 +1,65 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import type { PickedFile, Pickers } from '../ports/pickers';
+
+export const pickers: Pickers = {
+  async photoLibrary() {
+    const {
+      assets = [],
+      errorCode,
+      errorMessage,
+    } = await launchImageLibrary({
+      mediaType: 'mixed',
+      selectionLimit: 0,
+      // Any other mode makes iOS convert a video before it hands it over.
+      assetRepresentationMode: 'current',
+    });
+    if (errorCode) throw new Error(errorMessage ?? errorCode);
+    return assets.map(fromAsset);
+  },
+
+  async files() {
+    try {
+      const chosen = await pick({ type: [types.video, types.images], allowMultiSelection: true });
+      return await Promise.all(chosen.map(fromDocument));
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+      throw error;
+    }
+  },
+};
+
+function fromAsset({ fileName = '', uri, type = '', width, height, duration }: Asset): PickedFile {
+  return {
+    name: fileName,
+    path: uri ? pathOf(uri) : null,
+    isPhoto: type.startsWith('image/'),
+    width,
+    height,
+    durationMs: duration && duration * 1000,
+  };
+}
+
+async function fromDocument({ uri, name, type }: DocumentPickerResponse): Promise<PickedFile> {
+  // Each copy gets a folder of its own, so one plain name serves them all.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'import' }],
+    destination: 'cachesDirectory',
+  });
+  return {
+    name: name ?? '',
+    path: copy.status === 'success' ? pathOf(copy.localUri) : null,
+    isPhoto: type?.startsWith('image/') ?? false,
+  };
+}
+
+function pathOf(fileUrl: string): string {
+  return decodeURIComponent(fileUrl.replace(/^file:\/\//, ''));
+}
