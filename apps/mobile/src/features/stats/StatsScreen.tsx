@@ -1,5 +1,89 @@
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { SectionTitle } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { PageHeader } from '../../components/Header';
+import { LoadState } from '../../components/LoadState';
+import { Screen, useContentStyle } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useLivePages } from '../../hooks/use-live-pages';
+import { useRuntime } from '../../hooks/use-runtime';
+import { useLibraryContext, useUser } from '../../hooks/use-session';
+import { useSpaceName } from '../../hooks/use-teams';
+import { getStats, liveMostViewed } from '../../services/stats-service';
+import { tw } from '../../theme/tw';
+import { Overview } from './Overview';
+import { RecordingCounts } from './RecordingCounts';
 
 export function StatsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { backend } = useRuntime();
+  const { id: uid } = useUser();
+  const context = useLibraryContext();
+  const spaceName = useSpaceName(context.spaceId);
+  const contentStyle = useContentStyle();
+  const [isPulled, setIsPulled] = useState(false);
+  const list = useRef<FlatList>(null);
+  useScrollToTop(list);
+
+  const stats = useQuery({
+    queryKey: ['space', context.spaceId, 'stats'],
+    queryFn: () => getStats(backend, context),
+    // A tab stays mounted, so this is what fetches again on each visit.
+    enabled: useIsFocused(),
+  });
+  const mostViewed = useLivePages({
+    key: ['space', context.spaceId, 'mostViewed'],
+    live: (_, count) => liveMostViewed(backend, uid, context, count),
+  });
+
+  function refresh(): void {
+    setIsPulled(true);
+    void stats.refetch().then(() => setIsPulled(false));
+  }
+
+  const overview = (
+    <View style={tw`gap-5`}>
+      <Overview stats={stats} />
+      <SectionTitle title={t('stats.mostViewed')} />
+    </View>
+  );
+  const header = (
+    <PageHeader title={t('stats.title')}>
+      <Text variant="row" color="secondary" numberOfLines={1} style={tw`max-w-[65%]`}>
+        {spaceName}
+      </Text>
+    </PageHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <FlatList
+        ref={list}
+        data={mostViewed.data}
+        renderItem={({ item }) => <RecordingCounts recording={item} />}
+        onEndReached={mostViewed.loadMore}
+        refreshing={isPulled}
+        onRefresh={refresh}
+        ListHeaderComponent={mostViewed.data?.length ? overview : null}
+        ListEmptyComponent={mostViewed.data ? <NoStats /> : <LoadState of={mostViewed} />}
+        contentContainerStyle={[tw`gap-3`, contentStyle]}
+      />
+    </Screen>
+  );
+}
+
+function NoStats(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState icon={ChartColumn} title={t('stats.emptyTitle')} text={t('stats.emptyText')}>
+      <Button label={t('stats.emptyAction')} onPress={() => navigation.navigate('Recorder')} />
+    </EmptyState>
+  );
 }
