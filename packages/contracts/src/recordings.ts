@@ -75,3 +75,8 @@ export function aspectOf(width: number, height: number): Aspect {
   if (width === height) return 'square';
   return width > height ? 'landscape' : 'portrait';
 }
+
+/** A take is recorded in the app. Anything else is an import. */
+export function isTake(kind: RecordingKind): boolean {
+  return kind === 'screen' || kind === 'camera';
+}

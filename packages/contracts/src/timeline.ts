@@ -4,6 +4,32 @@ export interface Range {
   endMs: number;
 }
 
+/** The frame rate of every master. Lengths and cuts fall on its frames. */
+export const FRAMES_PER_SECOND = 30;
+
+/** A `Range`, counted in frames. */
+export interface FrameRange {
+  start: number;
+  end: number;
+}
+
+/** The frame that starts nearest to a moment. */
+export function frameAt(ms: number): number {
+  return Math.round((ms * FRAMES_PER_SECOND) / 1000);
+}
+
+export function timeOfFrame(frame: number): number {
+  return Math.round((frame * 1000) / FRAMES_PER_SECOND);
+}
+
+export function framesOf({ startMs, endMs }: Range): FrameRange {
+  return { start: frameAt(startMs), end: frameAt(endMs) };
+}
+
+export function countFrames(ranges: readonly FrameRange[]): number {
+  return ranges.reduce((total, { start, end }) => total + end - start, 0);
+}
+
 export function totalLength(ranges: readonly Range[]): number {
   return ranges.reduce((total, range) => total + range.endMs - range.startMs, 0);
 }
