@@ -29,6 +29,8 @@ export function mediaInput(source: string): Arguments {
   return [
     ['-protocol_whitelist', isUrl(source) ? [NETWORK_PROTOCOLS, networkOptions] : 'file'],
     ['-format_whitelist', CONTAINERS],
+    // A crash leaves the last packet cut short.
+    ['-fflags', '+discardcorrupt'],
     ['-i', source],
   ];
 }

@@ -1,0 +1,67 @@
+import { FRAMES_PER_SECOND, type FrameRange } from '@showfinch/contracts';
+import type { Video } from './probe';
+import { displayedSize, isHdr, type Size, type Track } from './tracks';
+
+const LONG_SIDE = 1920;
+const SHORT_SIDE = 1080;
+const SMALLEST_HD_SIDE = 720;
+export const CHUNK_FRAMES = 60 * FRAMES_PER_SECOND;
+
+export interface Chunk extends FrameRange {
+  /** The source's time from which to decode, or null to decode from its beginning. */
+  seekSeconds: number | null;
+}
+
+/** All that a task must know of a source to encode a part of its master. */
+export interface MasterPlan extends Size {
+  pictureTrack: number;
+  soundTracks: number[];
+  /** The source's time at the master's first frame. */
+  startSeconds: number;
+  frameCount: number;
+  colours: 'hdr' | 'asTagged' | 'untaggedHd';
+  chunks: Chunk[];
+}
+
+export function planMaster(video: Video): MasterPlan {
+  const { picture, sounds, startSeconds, frameCount } = video;
+  const chunkCount = Math.ceil(frameCount / CHUNK_FRAMES);
+  return {
+    ...masterSize(displayedSize(picture)),
+    pictureTrack: picture.index,
+    soundTracks: sounds.map(({ index }) => index),
+    startSeconds,
+    frameCount,
+    colours: coloursOf(picture),
+    chunks: Array.from({ length: chunkCount }, (_, index) =>
+      chunkFrom(video, index * CHUNK_FRAMES),
+    ),
+  };
+}
+
+function chunkFrom({ keyframes, startSeconds, frameCount }: Video, start: number): Chunk {
+  const seconds = startSeconds + start / FRAMES_PER_SECOND;
+  const keyframe = keyframes.slice(1).findLast(({ shownSeconds }) => shownSeconds <= seconds);
+  return {
+    start,
+    end: Math.min(start + CHUNK_FRAMES, frameCount),
+    seekSeconds: keyframe?.decodedSeconds ?? null,
+  };
+}
+
+function masterSize({ width, height }: Size): Size {
+  const scale = Math.min(
+    1,
+    LONG_SIDE / Math.max(width, height),
+    SHORT_SIDE / Math.min(width, height),
+  );
+  // 4:2:0 video has one colour for each 2×2 pixels, so its sides are even.
+  const even = (side: number): number => Math.max(2, 2 * Math.round((side * scale) / 2));
+  return { width: even(width), height: even(height) };
+}
+
+function coloursOf(picture: Track): MasterPlan['colours'] {
+  if (isHdr(picture)) return 'hdr';
+  const isHd = Math.min(picture.width ?? 0, picture.height ?? 0) >= SMALLEST_HD_SIDE;
+  return isHd && !picture.color_space ? 'untaggedHd' : 'asTagged';
+}
