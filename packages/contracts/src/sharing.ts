@@ -25,6 +25,7 @@ type ShownField =
   | 'version'
   | 'durationMs'
   | 'masterReady'
+  | 'keptRanges'
   | 'insightsState'
   | 'viewCount'
   | 'createdAt';

@@ -53,6 +53,7 @@ export async function present(
     version: recording.version,
     durationMs: recording.durationMs,
     masterReady: recording.masterReady,
+    keptRanges: recording.keptRanges,
     insightsState: recording.insightsState,
     viewCount: recording.viewCount,
     createdAt: recording.createdAt.toMillis(),

@@ -1,5 +1,6 @@
 import type { RequestOf, ResponseOf } from '@showfinch/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
+import { withdrawTeamItems } from '../activity/inbox';
 import type { Caller } from '../core/caller';
 import { invitations, memberships, organizations, spaces } from '../core/collections';
 import { Refusal } from '../core/refusal';
@@ -8,6 +9,7 @@ import { deleteEach, writeEach } from '../core/write-each';
 import { foundOrganization } from './found-organization';
 import { endMembership } from './members';
 import { membershipOf, requireOwner } from './membership';
+import { endSharing } from './shared-recordings';
 import { closeSpace } from './spaces';
 
 export function createOrganization(
@@ -63,8 +65,14 @@ export async function closeOrganization(
   const { docs: orgSpaces } = await spaces(db).where('orgId', '==', orgId).get();
   for (const { id } of orgSpaces) await closeSpace(db, orgId, id);
   for (const userId of await otherMembers(db, orgId)) await endMembership(db, orgId, userId);
-  await organizations(db).doc(orgId).delete();
-  await endMembership(db, orgId, ownerId);
+  await withdrawTeamItems(db, orgId, ownerId);
+  await endSharing(db, { orgId }, () =>
+    db
+      .batch()
+      .delete(organizations(db).doc(orgId))
+      .delete(membershipOf(db, orgId, ownerId))
+      .commit(),
+  );
 }
 
 /** The ids of everyone in an organization but its owner. */
