@@ -1,0 +1,69 @@
+import { MAX_INVITATIONS_AT_ONCE } from '@showfinch/contracts';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/use-action';
+import { i18n } from '../../i18n';
+import { inviteMembers } from '../../services/invitations-service';
+import { tw } from '../../theme/tw';
+import { readAddresses, type PastedAddresses } from './pasted-addresses';
+
+export function InviteDialog({ orgId, onClose }: { orgId: string; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { text: '' } });
+  const addresses = readAddresses(useWatch({ control, name: 'text' }));
+  const problem = problemWith(addresses);
+  const invite = useAction((backend) => inviteMembers(backend, orgId, addresses.emails), {
+    onSuccess: onClose,
+  });
+
+  return (
+    <Dialog
+      icon={UserPlus}
+      title={t('team.invite.title')}
+      text={t('team.invite.text')}
+      onClose={onClose}
+    >
+      <Field
+        autoFocus
+        multiline
+        control={control}
+        name="text"
+        label={t('team.invite.label')}
+        error={invite.error}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        textAlignVertical="top"
+        style={tw`h-28 py-3`}
+      />
+      {formState.isSubmitted && problem !== null && (
+        <Text role="alert" aria-live="polite" variant="caption" color="red">
+          {problem}
+        </Text>
+      )}
+      <Button
+        label={t('team.invite.send', { count: addresses.emails.length })}
+        busy={invite.isPending}
+        onPress={handleSubmit(() => {
+          if (problem === null) invite.mutate();
+        })}
+      />
+    </Dialog>
+  );
+}
+
+function problemWith({ emails, mistyped }: PastedAddresses): string | null {
+  if (mistyped.length > 0) {
+    return i18n.t('team.invite.mistyped', { count: mistyped.length, list: mistyped.join(', ') });
+  }
+  if (emails.length > MAX_INVITATIONS_AT_ONCE) {
+    return i18n.t('team.invite.tooMany', { limit: MAX_INVITATIONS_AT_ONCE });
+  }
+  return emails.length === 0 ? i18n.t('errors.invalidEmail') : null;
+}
