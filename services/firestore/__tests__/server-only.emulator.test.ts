@@ -6,6 +6,7 @@ setUpWorld('server-only', beforeAll);
 describe.each([
   'signInCodes',
   'rateLimits',
+  'searchIndex',
   'accountDeletions',
   'deletedRecordings',
   'recordings/shared/secrets',

@@ -1,7 +1,7 @@
 import { DELETED_COMMENT } from '@showfinch/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
 import { deleteEach, writeEach } from '../core/write-each';
-import { allInboxes } from './inbox';
+import { itemsOfActor } from './inbox';
 
 /**
  * Removes a user's traces from other people's recordings and inboxes. Their comments and reactions
@@ -14,5 +14,5 @@ export async function eraseActivityOf(db: Firestore, uid: string): Promise<void>
   );
   await deleteEach(db.collectionGroup('reactions').where('userId', '==', uid));
   await deleteEach(db.collectionGroup('views').where('viewerId', '==', uid));
-  await deleteEach(allInboxes(db).where('actorId', '==', uid));
+  await deleteEach(itemsOfActor(db, uid));
 }

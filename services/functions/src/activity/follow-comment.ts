@@ -5,7 +5,7 @@ import type { DocumentChange } from '../core/define';
 import type { Server } from '../core/server';
 import { deleteEach } from '../core/write-each';
 import { recountComments } from './counts';
-import { allInboxes } from './inbox';
+import { itemsOfComment } from './inbox';
 import { tell } from './tell';
 
 const EXCERPT_LENGTH = 200;
@@ -27,9 +27,7 @@ async function settleDeletedComment(
   { recordingId, parentId }: Doc<Comment>,
 ): Promise<void> {
   await recountComments(db, recordingId);
-  await deleteEach(
-    allInboxes(db).where('recordingId', '==', recordingId).where('commentId', '==', commentId),
-  );
+  await deleteEach(itemsOfComment(db, recordingId, commentId));
   await removeLonePlaceholder(db, recordingId, commentId);
   if (parentId) await removeLonePlaceholder(db, recordingId, parentId);
 }

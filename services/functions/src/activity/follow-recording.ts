@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { memberships, recordings, type Doc } from '../core/collections';
 import type { DocumentChange } from '../core/define';
 import type { Server } from '../core/server';
-import { allInboxes } from './inbox';
+import { itemsOfRecording } from './inbox';
 import { tell, type News } from './tell';
 import { moveDailyViews } from './views';
 
@@ -24,7 +24,7 @@ export async function followRecording(
 async function reviseItems(db: Firestore, recordingId: string): Promise<void> {
   await db.runTransaction(async (transaction) => {
     const recording = (await transaction.get(recordings(db).doc(recordingId))).data();
-    const items = await transaction.get(allInboxes(db).where('recordingId', '==', recordingId));
+    const items = await transaction.get(itemsOfRecording(db, recordingId));
     const sharedWith = recording?.spaceId ? recording.orgId : null;
     for (const item of items.docs) {
       const seenThrough: string | null = item.get('orgId');

@@ -4,7 +4,17 @@ import { inboxOf, type Ref } from '../core/collections';
 import { sha256 } from '../core/digest';
 import { deleteEach, writeEach } from '../core/write-each';
 
-export const allInboxes = (db: Firestore): Query => db.collectionGroup('inbox');
+export function itemsOfActor(db: Firestore, uid: string): Query {
+  return db.collectionGroup('inbox').where('actorId', '==', uid);
+}
+
+export function itemsOfRecording(db: Firestore, recordingId: string): Query {
+  return db.collectionGroup('inbox').where('recordingId', '==', recordingId);
+}
+
+export function itemsOfComment(db: Firestore, recordingId: string, commentId: string): Query {
+  return itemsOfRecording(db, recordingId).where('commentId', '==', commentId);
+}
 
 /** An item is named after its topic, so a trigger that runs twice finds the one that it made. */
 export function itemAbout(db: Firestore, uid: string, topic: string): Ref<InboxItem> {
@@ -17,7 +27,7 @@ export function withdrawTeamItems(db: Firestore, orgId: string, uid: string): Pr
 }
 
 export function renameActor(db: Firestore, uid: string, actorName: string): Promise<void> {
-  return writeEach(allInboxes(db).where('actorId', '==', uid), (transaction, { ref }) =>
+  return writeEach(itemsOfActor(db, uid), (transaction, { ref }) =>
     transaction.update(ref, { actorName }),
   );
 }
