@@ -95,6 +95,11 @@ export class Recorder {
     if (isPrompting) this.ports.screenRecorder.stop();
   }
 
+  discard(): void {
+    if (this.live) this.queue.discard(this.live.id);
+    this.stop();
+  }
+
   private async startCamera(take: LiveTake, facing: Facing): Promise<void> {
     const { writer, closed, ...file } = await startCamera(this.ports, take, facing);
     try {
@@ -148,7 +153,8 @@ export class Recorder {
     this.queue.finish(id);
     if (!this.isQueued(id)) return;
     const stopReasons = { ...this.store.getState().stopReasons, [id]: stopReason };
-    this.store.setState({ endedId: id, stopReasons });
+    // Opening a broadcast that has ended would close the camera of a take that is still live.
+    this.store.setState({ endedId: this.live ? null : id, stopReasons });
   }
 
   private release(): void {

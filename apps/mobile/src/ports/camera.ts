@@ -7,10 +7,12 @@ export type Facing = 'front' | 'back';
 /** How far the phone is turned clockwise from portrait, as seen by someone facing its screen. */
 export type Rotation = Turn['degrees'];
 
+export type CameraStatus = 'opening' | 'ready' | 'unavailable';
+
 export interface CameraPreviewProps {
   facing: Facing;
   withMicrophone: boolean;
-  onStatus(status: 'opening' | 'ready' | 'unavailable'): void;
+  onStatus(status: CameraStatus): void;
 }
 
 export interface CameraRequest {
