@@ -73,6 +73,7 @@ export default defineConfig(
   globalIgnores(['**/dist/', '.local/', 'apps/mobile/ios/', 'apps/mobile/android/']),
   js.configs.recommended,
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['services/functions/public/**/*.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],

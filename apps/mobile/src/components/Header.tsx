@@ -18,14 +18,13 @@ const TITLE = {
   role: 'heading',
   numberOfLines: 1,
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
-  style: tw`flex-1`,
 } as const;
 
 /** The title of a tab. */
 export function PageHeader({ title, children }: HeaderProps): ReactNode {
   return (
     <View style={tw`min-h-16 flex-row items-center gap-2 px-5`}>
-      <Text {...TITLE} variant="pageTitle">
+      <Text {...TITLE} variant="pageTitle" style={tw`shrink-0 grow`}>
         {title}
       </Text>
       {children}
@@ -47,7 +46,7 @@ export function BackHeader(props: HeaderProps & { onStage?: boolean }): ReactNod
         color={color}
         onPress={navigation.goBack}
       />
-      <Text {...TITLE} variant="header" color={color}>
+      <Text {...TITLE} variant="header" color={color} style={tw`flex-1`}>
         {title}
       </Text>
       {children}

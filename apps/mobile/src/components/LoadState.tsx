@@ -7,17 +7,19 @@ import { useIsOnline } from '../hooks/use-is-online';
 import { errorMessage } from '../i18n/error-message';
 import { colors } from '../theme/colors';
 import { tw } from '../theme/tw';
+import { AppError } from '../utils/app-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 interface LoadStateProps {
-  /** A result of `useLive` or `useQuery`. */
-  of: { error: unknown; refetch(): unknown };
+  /** A result of `useLive` or `useQuery`. Null data is a document that does not exist. */
+  of: { data?: unknown; error: unknown; refetch(): unknown };
 }
 
 /** What stands in for data that has not come: loading, offline, or the error with Retry. */
-export function LoadState({ of: { error, refetch } }: LoadStateProps): ReactNode {
+export function LoadState({ of }: LoadStateProps): ReactNode {
   const { t } = useTranslation();
+  const error = of.data === null ? new AppError('notFound') : of.error;
   if (!useIsOnline()) {
     const title = t('common.offlineTitle');
     return <EmptyState icon={CloudOff} tone="amber" title={title} text={t('common.offlineText')} />;
@@ -26,7 +28,7 @@ export function LoadState({ of: { error, refetch } }: LoadStateProps): ReactNode
     const title = t('common.loadFailed');
     return (
       <EmptyState icon={TriangleAlert} tone="red" title={title} text={errorMessage(error)}>
-        <Button label={t('common.retry')} onPress={refetch} />
+        {of.data !== null && <Button label={t('common.retry')} onPress={of.refetch} />}
       </EmptyState>
     );
   }

@@ -3,6 +3,7 @@ import type { DeviceInfo } from './device-info';
 import type { AppStorage, KeyValueStore } from './key-value-store';
 import type { Links } from './links';
 import type { Network } from './network';
+import type { PlaybackPorts } from './playback-ports';
 
 export interface CorePorts {
   clipboard: Clipboard;
@@ -14,4 +15,4 @@ export interface CorePorts {
 }
 
 /** All that the app asks of the phone. An entry point hands these in. */
-export type Ports = CorePorts;
+export type Ports = CorePorts & PlaybackPorts;

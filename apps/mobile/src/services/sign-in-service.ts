@@ -11,6 +11,10 @@ export async function requestCode(backend: Backend, email: string): Promise<void
 
 export async function signInWithCode(backend: Backend, email: string, code: string): Promise<User> {
   const { token } = await call(backend, 'verifyCode', { email, code });
+  return signInWithToken(backend, token);
+}
+
+export async function signInWithToken(backend: Backend, token: string): Promise<User> {
   const { user } = await signInWithCustomToken(backend.auth, token).catch(rethrow);
   return getUser(backend, user.uid);
 }

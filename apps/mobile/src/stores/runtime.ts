@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { Ports } from '../ports/ports';
 import type { Backend } from '../services/backend';
+import { followNetwork } from '../services/connection-service';
 import { createThumbnailSigner, type ThumbnailSigner } from '../services/recordings-service';
 import { errorCodeOf } from '../utils/app-error';
 import { createLinkStore, type LinkStore } from './link-store';
@@ -34,6 +35,7 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
   const stops = [
     ports.network.watch((isOnline) => {
       network.setState({ isOnline });
+      void followNetwork(backend, isOnline);
       if (isOnline) void retryFailedQueries(queries);
     }),
     ports.links.watch((url) => openedLink.setState({ url })),

@@ -1,5 +1,36 @@
+import { nameSchema } from '@showfinch/contracts';
 import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { useAction } from '../../hooks/use-action';
+import { useUser } from '../../hooks/use-session';
+import { renameUser } from '../../services/user-service';
+import { Welcome } from './Welcome';
 
+/** Shows until the account has a name. */
 export function NameScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { id: uid } = useUser();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
+  const save = useAction((backend, name: string) => renameUser(backend, uid, name));
+  const submit = handleSubmit(({ name }) => save.mutate(name.trim()));
+  return (
+    <Welcome title={t('signIn.nameTitle')} text={t('signIn.nameText')}>
+      <Field
+        autoFocus
+        control={control}
+        name="name"
+        label={t('signIn.name')}
+        schema={nameSchema}
+        error={save.error}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => submit()}
+      />
+      <Button label={t('signIn.continue')} busy={save.isPending} onPress={submit} />
+    </Welcome>
+  );
 }

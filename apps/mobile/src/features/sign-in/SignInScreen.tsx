@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactNode {
-  return null;
+  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  if (isCodeSent) {
+    return <CodeStep email={email} onBack={() => setStep({ email, isCodeSent: false })} />;
+  }
+  return <EmailStep email={email} onSent={(to) => setStep({ email: to, isCodeSent: true })} />;
 }
