@@ -1,5 +1,9 @@
+import { deleteFolderSchema } from '@showfinch/contracts';
 import type { CloudFunctions, Definer } from '../core/define';
+import { deleteFolder } from './delete-folder';
 
-export function folderFunctions(_define: Definer): CloudFunctions {
-  return {};
+export function folderFunctions(define: Definer): CloudFunctions {
+  return {
+    deleteFolder: define.callable<'deleteFolder'>(deleteFolderSchema, deleteFolder, 'bulk'),
+  };
 }
