@@ -15,6 +15,8 @@ const onNode = {
   },
 };
 
+const onPhone = { ...shared, ...require('./dev/testing/app/jest-preset') };
+
 // Jest runs these once, and only if a test of such a project is among those to run.
 const withBackend = {
   globalSetup: '<rootDir>/dev/testing/global-setup.ts',
@@ -26,5 +28,7 @@ module.exports = {
   projects: [
     { ...onNode, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
     { ...onNode, ...withBackend, displayName: 'server', testMatch: ['**/*.emulator.test.ts'] },
+    { ...onPhone, displayName: 'parts', testMatch: ['**/*.test.tsx', '!**/*.emulator.test.tsx'] },
+    { ...onPhone, ...withBackend, displayName: 'screens', testMatch: ['**/*.emulator.test.tsx'] },
   ],
 };

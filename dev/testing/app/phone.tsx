@@ -1,0 +1,103 @@
+import { afterEach } from '@jest/globals';
+import { keychainPersistence } from '@showfinch/mobile/src/adapters/keychain-persistence';
+import { App } from '@showfinch/mobile/src/App';
+import { createRuntime, type Runtime } from '@showfinch/mobile/src/stores/runtime';
+import { act, render, type RenderResult } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { randomUUID } from 'node:crypto';
+import { Dimensions } from 'react-native';
+import { currentBackend } from '../../backend/backend';
+import { connectEmulators } from '../../stand-ins/emulated-backend';
+import { signInDirectly } from '../../stand-ins/sign-in';
+import type { TestUser } from '../users';
+import { Hands } from './hands';
+import { openRadio, type Radio } from './radio';
+import { createStandIns, type StandIns } from './stand-ins';
+
+/** A phone with Showfinch on it. Its ports, and what they store, outlast a relaunch. */
+export class Phone extends Hands {
+  private readonly name = randomUUID();
+  private app: { runtime: Runtime; view: RenderResult } | null = null;
+
+  constructor(
+    readonly ports: StandIns,
+    private readonly radio: Radio,
+  ) {
+    super();
+  }
+
+  get view(): RenderResult {
+    return this.running().view;
+  }
+
+  get runtime(): Runtime {
+    return this.running().runtime;
+  }
+
+  launch(): void {
+    const persistence = keychainPersistence(this.ports.keychain);
+    const backend = connectEmulators(this.radio.addresses, persistence, this.name);
+    const runtime = createRuntime(backend, this.ports);
+    this.app = { runtime, view: render(<App runtime={runtime} />) };
+  }
+
+  /** Ends the app without warning, as the system or a crash does. */
+  async kill(): Promise<void> {
+    if (!this.app) return;
+    const { runtime, view } = this.app;
+    this.app = null;
+    view.unmount();
+    runtime.stop();
+    await deleteApp(runtime.backend.auth.app);
+  }
+
+  async relaunch(): Promise<void> {
+    await this.kill();
+    this.launch();
+  }
+
+  async signIn({ customToken }: TestUser): Promise<void> {
+    await signInDirectly(this.runtime, customToken);
+  }
+
+  /** Ages the saved ID token, as an hour with the app closed does. */
+  expireIdToken(): void {
+    const { items } = this.ports.keychain;
+    for (const [key, saved] of Object.entries(items)) {
+      items[key] = saved.replace(/"expirationTime":\d+/, '"expirationTime":1');
+    }
+  }
+
+  async switchOff(): Promise<void> {
+    await this.kill();
+    this.radio.close();
+  }
+
+  private running(): { runtime: Runtime; view: RenderResult } {
+    if (!this.app) throw new Error('The app is not running on this phone');
+    return this.app;
+  }
+}
+
+/** Turns or unfolds the window, which all phones of a test share. */
+export function resizeWindow(width: number, height: number): void {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
+
+const phones: Phone[] = [];
+
+afterEach(async () => {
+  await Promise.all(phones.splice(0).map((phone) => phone.switchOff()));
+});
+
+/** A fresh install, launched, and signed in if a user is given. It lasts until the test ends. */
+export async function aPhone(user?: TestUser): Promise<Phone> {
+  const ports = createStandIns();
+  const phone = new Phone(ports, await openRadio(currentBackend(), ports.network));
+  phones.push(phone);
+  resizeWindow(390, 844);
+  phone.launch();
+  if (user) await phone.signIn(user);
+  return phone;
+}

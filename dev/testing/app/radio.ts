@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { LOOPBACK, type Addresses } from '../../addresses';
+import type { FakeNetwork } from '../../stand-ins/core';
+
+export interface Radio {
+  /** Where the phone finds the backend. */
+  addresses: Addresses;
+  close(): void;
+}
+
+/** One phone's own way to Auth and the functions, which really is cut while it is offline. */
+export async function openRadio(backend: Addresses, network: FakeNetwork): Promise<Radio> {
+  const relays: Server[] = [];
+  const sockets = new Set<Socket>();
+  const cut = (): void => sockets.forEach((socket) => socket.destroy());
+  network.watch((isOnline) => isOnline || cut());
+
+  async function relayTo(port: number): Promise<number> {
+    const relay = createServer((socket) => {
+      if (!network.isOnline) return socket.resetAndDestroy();
+      sockets.add(socket);
+      return pipeline(socket, connect(port, backend.host), socket, () => sockets.delete(socket));
+    });
+    relays.push(relay);
+    await once(relay.listen(0, LOOPBACK), 'listening');
+    return (relay.address() as AddressInfo).port;
+  }
+
+  const { auth, functions } = backend.ports;
+  const ports = {
+    ...backend.ports,
+    auth: await relayTo(auth),
+    functions: await relayTo(functions),
+  };
+  return {
+    addresses: { host: LOOPBACK, ports },
+    close() {
+      cut();
+      relays.forEach((relay) => relay.close());
+    },
+  };
+}
