@@ -58,9 +58,7 @@ export interface SharingApi {
 
 export const shareSlugSchema = refusedAs(
   'notFound',
-  Joi.string()
-    .pattern(/^[\w-]+$/)
-    .length(SHARE_SLUG_LENGTH),
+  Joi.string().alphanum().length(SHARE_SLUG_LENGTH),
 );
 
 export const passwordSchema = refusedAs(

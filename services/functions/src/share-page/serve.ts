@@ -15,7 +15,7 @@ import { formField, keepUnlock, visitorOf } from './visit';
 import { wellKnownFile } from './well-known';
 
 /** A link copied out of a sentence often brings the punctuation after it. */
-const SHARE_PATH = new RegExp(`^/s/([\\w-]{${SHARE_SLUG_LENGTH}})(?:/([a-z]*)|[.,;:!)]*)$`);
+const SHARE_PATH = new RegExp(`^/s/(\\w{${SHARE_SLUG_LENGTH}})(?:/([a-z]*)|[.,;:!)]*)$`);
 
 const HEADERS = {
   'Cache-Control': 'private, no-store',

@@ -5,6 +5,7 @@ import type { Caller } from '../core/caller';
 import { recordings } from '../core/collections';
 import type { Server } from '../core/server';
 import { writeEach } from '../core/write-each';
+import { updateSearchEntry } from '../search/search-index';
 import { recordingPrefix, removeUnder } from '../storage/object-store';
 import { loadOwnedRecording } from './owned-recording';
 import { tombstones } from './tombstones';
@@ -47,6 +48,7 @@ function bury(db: Firestore, transaction: Transaction, recordingId: string): voi
 
 async function eraseRemains({ db, objects }: Server, recordingId: string): Promise<void> {
   await db.recursiveDelete(recordings(db).doc(recordingId));
+  await updateSearchEntry(db, recordingId);
   await removeUnder(objects, recordingPrefix(recordingId));
   await tombstones(db).doc(recordingId).set({ erased: true });
 }

@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { posix } from 'node:path';
 import { recordings } from '../core/collections';
 import type { Server } from '../core/server';
+import { removeRetiredFiles, retire } from '../media/retired-files';
 import { randomSecret } from './password-lock';
 
 const SERVED_FIELDS = ['playbackKey', 'thumbnailKey', 'captionsKey'] as const;
@@ -21,6 +22,7 @@ export async function moveServedFiles(
   { recordingId }: { recordingId: string },
 ): Promise<void> {
   for (const field of SERVED_FIELDS) await moveFile(server, recordingId, field);
+  await removeRetiredFiles(server, recordingId);
 }
 
 async function moveFile(
@@ -34,11 +36,12 @@ async function moveFile(
   const newKey = `${posix.dirname(oldKey)}/${randomSecret()}${posix.extname(oldKey)}`;
   await objects.copy(oldKey, newKey);
 
-  const unusedKey = await db.runTransaction(async (transaction) => {
+  const isMoved = await db.runTransaction(async (transaction) => {
     // An edit or a deletion may have replaced the file while it was being copied.
-    if ((await transaction.get(ref)).data()?.[field] !== oldKey) return newKey;
+    if ((await transaction.get(ref)).data()?.[field] !== oldKey) return false;
     transaction.update(ref, field, newKey);
-    return oldKey;
+    retire(transaction, ref, [oldKey]);
+    return true;
   });
-  await objects.remove([unusedKey]);
+  if (!isMoved) await objects.remove([newKey]);
 }

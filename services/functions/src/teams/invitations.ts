@@ -11,7 +11,11 @@ import { invitationMail } from './invitation-mail';
 import { membershipOf, requireOwner } from './membership';
 
 const DAY_SECONDS = 24 * 60 * 60;
-const INVITATIONS: RateLimit = { name: 'invitations', uses: 100, windowSeconds: DAY_SECONDS };
+export const INVITATIONS: RateLimit = {
+  name: 'invitations',
+  uses: 100,
+  windowSeconds: DAY_SECONDS,
+};
 
 /** Firestore removes an expired invitation up to a day late. */
 function isPending(invitation: Doc<Invitation>): boolean {
@@ -45,13 +49,19 @@ export async function inviteMembers(
       createdAt: Timestamp.now(),
       expiresAt: Timestamp.fromMillis(Date.now() + INVITATION_LIFETIME_DAYS * DAY_SECONDS * 1000),
     };
+    await mailer.send(invitationMail(invitation));
     await invitations(db)
       .doc(sha256(`${orgId}:${email}`))
       .set(invitation);
-    await mailer.send(invitationMail(invitation));
   };
   // One at a time, since mail servers turn away a burst of connections.
-  for (const email of invitees) await invite(email);
+  for (const [sent, email] of invitees.entries()) {
+    await invite(email).catch(async (error: unknown) => {
+      const unsent = invitees.length - sent;
+      await spend(db, INVITATIONS, caller.uid, -unsent);
+      throw error;
+    });
+  }
 }
 
 async function withoutMembers(db: Firestore, orgId: string, emails: string[]): Promise<string[]> {
