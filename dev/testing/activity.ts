@@ -1,4 +1,11 @@
-import { reactionId, type Comment, type InboxItem, type Reaction } from '@showfinch/contracts';
+import {
+  reactionId,
+  type Comment,
+  type InboxItem,
+  type Reaction,
+  type Recording,
+} from '@showfinch/contracts';
+import { daysFromNow } from '@showfinch/functions/src/activity/days';
 import type { Caller } from '@showfinch/functions/src/core/caller';
 import {
   commentsOf,
@@ -44,4 +51,22 @@ export async function aReaction(
 export async function inboxItems({ db }: Server, { uid }: Caller): Promise<Doc<InboxItem>[]> {
   const { docs } = await inboxOf(db, uid).orderBy('createdAt').get();
   return docs.map((item) => item.data());
+}
+
+/** The inbox item that tells a member of a recording, not yet written. */
+export function videoNews(recordingId: string, recording: Doc<Recording>): Doc<InboxItem> {
+  return {
+    kind: 'video',
+    recordingId,
+    recordingTitle: recording.title,
+    orgId: recording.orgId,
+    actorId: recording.ownerId,
+    actorName: recording.ownerName,
+    commentId: null,
+    timestampMs: 0,
+    excerpt: '',
+    read: false,
+    createdAt: recording.createdAt,
+    expiresAt: daysFromNow(1),
+  };
 }
