@@ -6,7 +6,9 @@ import {
 } from '@showfinch/contracts';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
 import type { GlobalOptions } from 'firebase-functions/options';
+import type { Expression } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import type { Schema } from 'joi';
@@ -48,7 +50,7 @@ export interface DocumentChange<Document> {
 export interface Hosting {
   secrets: GlobalOptions['secrets'];
   /** How many tasks of one kind may run at the same time. */
-  tasksAtOnce: number;
+  tasksAtOnce: number | Expression<number>;
 }
 
 /** Turns plain handlers into Cloud Functions, so that no handler knows how it is deployed. */
@@ -79,13 +81,14 @@ export class Definer {
     handler: Handler<Name, Caller | null>,
     size: Size = 'request',
   ): CloudFunction {
-    return onCall(this.options(size), async ({ auth, data, rawRequest }) => {
-      const server = this.getServer();
-      const caller = await findCaller(server.db, auth?.uid);
-      if (auth && !caller) throw new Refusal('signedOut');
-      const request = validated<RequestOf<Name>>(schema, data);
-      return handler(server, caller, request, { address: clientAddress(rawRequest) });
-    });
+    return onCall(this.options(size), ({ auth, data, rawRequest }) =>
+      this.run(async (server) => {
+        const caller = await findCaller(server.db, auth?.uid);
+        if (auth && !caller) throw new Refusal('signedOut');
+        const request = validated<RequestOf<Name>>(schema, data);
+        return handler(server, caller, request, { address: clientAddress(rawRequest) });
+      }),
+    );
   }
 
   /** Long work, retried when it throws. It may run twice, even at once. */
@@ -97,10 +100,11 @@ export class Definer {
       ...this.options(size),
       timeoutSeconds: TASK_DEADLINE_SECONDS,
       retryConfig: { maxAttempts: TASK_ATTEMPTS, minBackoffSeconds: 5 },
+      maxInstances: this.hosting.tasksAtOnce,
       rateLimits: { maxConcurrentDispatches: this.hosting.tasksAtOnce },
     };
     return onTaskDispatched<Payload>(options, ({ data, retryCount }) =>
-      handler(this.getServer(), data, { isLast: retryCount >= TASK_ATTEMPTS - 1 }),
+      this.run((server) => handler(server, data, { isLast: retryCount >= TASK_ATTEMPTS - 1 })),
     );
   }
 
@@ -112,31 +116,38 @@ export class Definer {
     return onDocumentWritten({ ...this.options('bulk'), document, retry: true }, async (event) => {
       if (!event.data) return;
       const { before, after } = event.data;
-      await handler(this.getServer(), {
+      const change = {
         id: after.id,
         params: event.params,
         before: before.data() as Doc<Document> | undefined,
         after: after.data() as Doc<Document> | undefined,
-      });
+      };
+      await this.run((server) => handler(server, change));
     });
   }
 
   scheduled(schedule: string, handler: (server: Server) => Promise<void>): CloudFunction {
-    return onSchedule({ ...this.options('bulk'), schedule }, () => handler(this.getServer()));
+    return onSchedule({ ...this.options('bulk'), schedule }, () => this.run(handler));
   }
 
   http(
     handler: (server: Server, request: HttpRequest, response: HttpResponse) => Promise<void>,
   ): CloudFunction {
     return onRequest(this.options('request'), (request, response) =>
-      handler(this.getServer(), request, response),
+      this.run((server) => handler(server, request, response)),
     );
   }
 
-  /** Built at the first request, since Firebase also loads the functions without any settings. */
-  private getServer(): Server {
+  private async run<Result>(work: (server: Server) => Promise<Result>): Promise<Result> {
+    // Built at the first request, since Firebase also loads the functions without any settings.
     this.server ??= this.createServer();
-    return this.server;
+    try {
+      return await work(this.server);
+    } catch (error) {
+      // Firebase logs every error but a refusal.
+      if (error instanceof Refusal && error.cause) logError(error.message, error.cause);
+      throw error;
+    }
   }
 
   private options(size: Size): (typeof SIZES)[Size] & Pick<GlobalOptions, 'secrets'> {

@@ -10,7 +10,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Refuses with `mailUnavailable` when the mail server does not take the message. */
+  /** Refuses with `invalidEmail` for a mailbox that does not exist, else with `mailUnavailable`. */
   send(mail: Mail): Promise<void>;
 }
 

@@ -1,6 +1,7 @@
 /** The longest that Cloud Tasks waits before it dispatches a running task again. */
 export const TASK_DEADLINE_SECONDS = 1800;
-export const TASK_ATTEMPTS = 5;
+/** The waits double from 5 s, so a task outlasts an outage of five minutes. */
+export const TASK_ATTEMPTS = 7;
 
 /** What each kind of work is given. A task's time is `TASK_DEADLINE_SECONDS` at any size. */
 export const SIZES = {

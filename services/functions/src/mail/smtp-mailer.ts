@@ -1,9 +1,10 @@
-import { error as logError } from 'firebase-functions/logger';
 import { Refusal } from '../core/refusal';
 import type { Mailer } from '../core/server';
 
 /** Someone is waiting for the answer, so a silent mail server counts as down. */
 const PATIENCE_MS = 15_000;
+/** SMTP's enhanced status codes for a wrong mailbox, domain or spelling of the recipient. */
+const NO_SUCH_MAILBOX = /\b5\d\d[ -]5\.1\.[123]\b/;
 
 /** `url` is `smtps://user:password@host:465`, or `smtp://` for STARTTLS. */
 export function smtpMailer(url: string, from: string): Mailer {
@@ -12,6 +13,8 @@ export function smtpMailer(url: string, from: string): Mailer {
       const { createTransport } = await import('nodemailer');
       const transport = createTransport({
         url,
+        // A password is never sent in the clear.
+        requireTLS: new URL(url).password !== '',
         connectionTimeout: PATIENCE_MS,
         greetingTimeout: PATIENCE_MS,
         socketTimeout: PATIENCE_MS,
@@ -24,8 +27,8 @@ export function smtpMailer(url: string, from: string): Mailer {
           text,
         });
       } catch (error) {
-        logError('The mail server did not take a message.', error);
-        throw new Refusal('mailUnavailable');
+        if (NO_SUCH_MAILBOX.test(String(error))) throw new Refusal('invalidEmail');
+        throw new Refusal('mailUnavailable', { cause: error });
       }
     },
   };
