@@ -1,4 +1,8 @@
-import type { ObjectStore, StoredObject } from '@showfinch/functions/src/storage/object-store';
+import {
+  keyAsUrlPath,
+  type ObjectStore,
+  type StoredObject,
+} from '@showfinch/functions/src/storage/object-store';
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, statSync } from 'node:fs';
 import { copyFile, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
@@ -91,7 +95,7 @@ export class DiskStore implements ObjectStore {
   }
 
   private sign(key: string, access: Omit<Grant, 'path'>, lifetimeSeconds: number): string {
-    const path = `/objects/${this.bucket}/${key.split('/').map(encodeURIComponent).join('/')}`;
+    const path = `/objects/${this.bucket}/${keyAsUrlPath(key)}`;
     const query = signedQuery({ ...access, path }, lifetimeSeconds);
     return `${originOf(this.backend, 'devServer')}${path}?${query}`;
   }

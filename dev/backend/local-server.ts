@@ -8,6 +8,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { LOOPBACK, originOf, PROJECT_ID } from '../addresses';
 import { currentBackend, type Backend } from './backend';
 import { DiskStore } from './disk-store';
+import { s3StoreAt } from './s3-url';
 
 function pointAdminAt({ ports }: Backend): void {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
@@ -35,10 +36,11 @@ function adminApp(projectId: string): App {
 export function localServer(projectId = PROJECT_ID): Server {
   const backend = currentBackend();
   pointAdminAt(backend);
+  const s3Url = projectId === PROJECT_ID && process.env.BACKEND_S3_URL;
   return {
     db: getFirestore(adminApp(projectId)),
     auth: getAuth(adminApp(PROJECT_ID)),
-    objects: new DiskStore(backend, projectId),
+    objects: s3Url ? s3StoreAt(s3Url) : new DiskStore(backend, projectId),
     mailer: smtpMailer(`smtp://${LOOPBACK}:${backend.ports.smtp}`, 'hello@showfinch.test'),
     tasks: cloudTaskQueue(adminApp(PROJECT_ID)),
     settings: {

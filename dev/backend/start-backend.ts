@@ -29,7 +29,6 @@ export async function startBackend(
   { host, ports }: Addresses,
   folders: Folders,
 ): Promise<RunningBackend> {
-  requirePrerequisites();
   const backend: Backend = {
     host,
     bindTo: host === LOOPBACK ? LOOPBACK : '0.0.0.0',
@@ -65,6 +64,7 @@ export async function startBackend(
 
 /** An empty backend on free ports. All that it leaves is `.local/last-backend.log`. */
 export async function startTestBackend(): Promise<RunningBackend> {
+  requirePrerequisites();
   await mkdir(LOCAL, { recursive: true });
   const home = await mkdtemp(join(LOCAL, 'backend-'));
   const ports = {

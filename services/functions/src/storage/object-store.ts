@@ -6,7 +6,10 @@ export interface StoredObject {
   modifiedAt: Date;
 }
 
-/** Where media lives. Clients reach it only through signed URLs. */
+/**
+ * Where media lives. Clients reach it only through signed URLs. While its server is down, a method
+ * that needs the server refuses with `storeUnavailable`.
+ */
 export interface ObjectStore {
   /** A URL that takes one PUT of exactly `bytes` bytes, with no further header. */
   signPut(key: string, bytes: number, lifetimeSeconds: number): Promise<string>;
@@ -24,6 +27,10 @@ export interface ObjectStore {
 /** Every object of a recording is under this prefix, so deleting it leaves nothing behind. */
 export function recordingPrefix(recordingId: string): string {
   return `recordings/${recordingId}/`;
+}
+
+export function keyAsUrlPath(key: string): string {
+  return key.split('/').map(encodeURIComponent).join('/');
 }
 
 export async function removeUnder(objects: ObjectStore, prefix: string): Promise<void> {
