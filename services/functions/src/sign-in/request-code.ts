@@ -1,5 +1,6 @@
 import { CODE_LIFETIME_MINUTES, RESEND_WAIT_SECONDS, type RequestOf } from '@showfinch/contracts';
 import type { Caller } from '../core/caller';
+import type { Client } from '../core/client';
 import { refund, spend, type RateLimit } from '../core/rate-limit';
 import type { Mail, Server } from '../core/server';
 import { newCode, saveCode } from './codes';
@@ -9,6 +10,9 @@ export const CODE_LIMITS: RateLimit[] = [
   { name: 'resend', uses: 1, windowSeconds: RESEND_WAIT_SECONDS },
   { name: 'codes', uses: 5, windowSeconds: 60 * 60 },
 ];
+
+/** Room for a large office on its first day, but not for mailing a list of strangers. */
+export const CLIENT_LIMIT: RateLimit = { name: 'codesByClient', uses: 300, windowSeconds: 60 * 60 };
 
 function codeMail(to: string, code: string): Mail {
   const paragraphs = [
@@ -24,10 +28,12 @@ export async function requestCode(
   { db, mailer }: Server,
   _caller: Caller | null,
   { email }: RequestOf<'requestCode'>,
+  client: Client,
 ): Promise<void> {
   for (const limit of CODE_LIMITS) await spend(db, limit, email);
   const code = newCode();
   try {
+    await spend(db, CLIENT_LIMIT, client.address);
     await mailer.send(codeMail(email, code));
   } catch (error) {
     await Promise.all(CODE_LIMITS.map((limit) => refund(db, limit, email)));

@@ -1,6 +1,7 @@
 import type { RequestOf, ResponseOf } from '@showfinch/contracts';
 import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { finishDeletionOf } from '../account/delete-account';
 import { findCaller, type Caller } from '../core/caller';
 import { memberships, users } from '../core/collections';
 import { renew } from '../core/rate-limit';
@@ -42,6 +43,7 @@ export async function verifyCode(
   await redeemCode(db, email, code);
   await Promise.all(CODE_LIMITS.map((limit) => renew(db, limit, email)));
 
+  await finishDeletionOf(server, email);
   const uid = await uidOf(auth, email);
   if (!(await findCaller(db, uid))) await openAccount(db, uid, email);
   const [token, orgId] = await Promise.all([
