@@ -3,7 +3,7 @@ import type { Caller } from '../core/caller';
 import type { Server } from '../core/server';
 import { TASK_DEADLINE_SECONDS } from '../core/sizes';
 import { readLevels } from '../media/video/levels';
-import { isSound, readTracks } from '../media/video/tracks';
+import { hasSound } from '../media/video/tracks';
 import { loadEditable } from './editable';
 import { LEVEL_MS, silencesIn } from './silences';
 
@@ -14,6 +14,6 @@ export async function findSilences(
 ): Promise<ResponseOf<'findSilences'>> {
   const { playbackKey, durationMs } = await loadEditable(db, caller, request);
   const video = await objects.signGet(playbackKey, TASK_DEADLINE_SECONDS);
-  if (!(await readTracks(video)).some(isSound)) return { silences: [] };
+  if (!(await hasSound(video))) return { silences: [] };
   return { silences: silencesIn(await readLevels(video, LEVEL_MS), durationMs) };
 }

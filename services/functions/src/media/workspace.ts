@@ -11,6 +11,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.mp4': 'video/mp4',
   '.jpg': 'image/jpeg',
   '.png': 'image/png',
+  '.vtt': 'text/vtt; charset=utf-8',
 };
 
 /** One run's files. Each object gets a new key, so two runs of a task never write the same one. */

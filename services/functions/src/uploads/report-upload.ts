@@ -12,8 +12,9 @@ export async function reportUpload(
 ): Promise<void> {
   await db.runTransaction(async (transaction) => {
     const state = await unlockUpload(db, uploadId, transaction);
+    const { job } = state.upload;
     // A report may arrive late. Once the server has taken the file over, it knows better.
-    if (state.upload.job || state.recording.playbackKey) return;
+    if ((job && !job.partial) || state.recording.playbackKey) return;
     setStatus(transaction, state, status, status === 'failed' ? 'uploadFailed' : null);
     transaction.update(state.uploadRef, { dueAt: whenPhoneIsSilent() });
   });

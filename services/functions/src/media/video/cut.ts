@@ -5,7 +5,7 @@ import { inParallel } from '../in-parallel';
 import { MASTER_PICTURE, secondsOf } from './encoding';
 import { joinPieces, type Piece } from './join';
 import { writeCutSound } from './sound';
-import { isSound, readTracks } from './tracks';
+import { hasSound } from './tracks';
 
 /** Writes the kept frames of a master as one MP4. Its working files stand beside `output`. */
 export async function writeCut(
@@ -47,7 +47,7 @@ async function soundOf(
   kept: readonly FrameRange[],
   output: string,
 ): Promise<string | null> {
-  if (!(await readTracks(master)).some(isSound)) return null;
+  if (!(await hasSound(master))) return null;
   await writeCutSound(master, kept, output);
   return output;
 }

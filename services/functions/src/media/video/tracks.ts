@@ -33,6 +33,10 @@ export function isSound(track: Track): boolean {
   return track.codec_type === 'audio' && Boolean(track.codec_name && track.channels);
 }
 
+export async function hasSound(source: string): Promise<boolean> {
+  return (await readTracks(source)).some(isSound);
+}
+
 export function isHdr({ color_transfer }: Track): boolean {
   return color_transfer === 'arib-std-b67' || color_transfer === 'smpte2084';
 }
