@@ -6,15 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionTitle } from '../../components/Card';
+import { ContextHeader } from '../../components/ContextHeader';
 import { EmptyState } from '../../components/EmptyState';
-import { PageHeader } from '../../components/Header';
 import { LoadState } from '../../components/LoadState';
 import { Screen, useContentStyle } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useLivePages } from '../../hooks/use-live-pages';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useLibraryContext, useUser } from '../../hooks/use-session';
-import { useSpaceName } from '../../hooks/use-teams';
 import { getStats, liveMostViewed } from '../../services/stats-service';
 import { tw } from '../../theme/tw';
 import { Overview } from './Overview';
@@ -25,7 +23,6 @@ export function StatsScreen(): ReactNode {
   const { backend } = useRuntime();
   const { id: uid } = useUser();
   const context = useLibraryContext();
-  const spaceName = useSpaceName(context.spaceId);
   const contentStyle = useContentStyle();
   const [isPulled, setIsPulled] = useState(false);
   const list = useRef<FlatList>(null);
@@ -53,16 +50,9 @@ export function StatsScreen(): ReactNode {
       <SectionTitle title={t('stats.mostViewed')} />
     </View>
   );
-  const header = (
-    <PageHeader title={t('stats.title')}>
-      <Text variant="row" color="secondary" numberOfLines={1} style={tw`max-w-[65%]`}>
-        {spaceName}
-      </Text>
-    </PageHeader>
-  );
 
   return (
-    <Screen header={header}>
+    <Screen header={<ContextHeader title={t('stats.title')} />}>
       <FlatList
         ref={list}
         data={mostViewed.data}
