@@ -1,5 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { folderWithFootage } from './make-footage.mjs';
 
 // UI libraries keep their own web builds in such files. No file of ours has a web twin.
 const extensions = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -26,6 +27,7 @@ export default defineConfig(({ mode }) => {
   return {
     define,
     plugins: [worklets],
+    publicDir: folderWithFootage(),
     // This workspace installs react-native-web under the name react-native, as the renderer.
     resolve: { dedupe: ['react-native'], extensions },
     optimizeDeps: {

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './activity';
 export * from './api';
+export * from './captions';
 export * from './comments';
 export * from './documents';
 export * from './edits';

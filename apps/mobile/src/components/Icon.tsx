@@ -13,7 +13,9 @@ interface IconProps {
 
 export function Icon({ icon: Glyph, size = 20, color = 'ink', filled }: IconProps): ReactNode {
   const fill = filled ? colors[color] : 'none';
-  return <Glyph size={size} color={colors[color]} fill={fill} strokeWidth={1.9} />;
+  return (
+    <Glyph size={size} color={colors[color]} fill={fill} strokeWidth={1.9} style={tw`shrink-0`} />
+  );
 }
 
 interface IconTileProps {

@@ -19,7 +19,7 @@ interface PagesOptions<Item> {
 export function useLivePages<Item>({
   key,
   live,
-}: PagesOptions<Item>): LiveResult<Item[]> & { loadMore(): void } {
+}: PagesOptions<Item>): LiveResult<Item[]> & { isLoadingMore: boolean; loadMore(): void } {
   const { queries } = useRuntime();
   const keyHash = hashKey(key);
   const [wanted, setWanted] = useState({ keyHash, count: PAGE_SIZE });
@@ -33,6 +33,7 @@ export function useLivePages<Item>({
   return {
     ...result,
     data: result.data ?? queries.getQueryData([...key, count / 2]),
+    isLoadingMore: count > PAGE_SIZE && !result.data,
     loadMore() {
       if (result.data?.length === count) setWanted({ keyHash, count: count * 2 });
     },

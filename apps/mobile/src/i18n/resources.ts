@@ -17,6 +17,7 @@ import sharing from './locales/en/sharing.json';
 import signIn from './locales/en/signIn.json';
 import stats from './locales/en/stats.json';
 import team from './locales/en/team.json';
+import transfer from './locales/en/transfer.json';
 import uploads from './locales/en/uploads.json';
 
 export const english = {
@@ -39,5 +40,6 @@ export const english = {
   signIn,
   stats,
   team,
+  transfer,
   uploads,
 };

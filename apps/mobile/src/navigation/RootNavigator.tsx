@@ -6,6 +6,7 @@ import { FoldersScreen } from '../features/folders/FoldersScreen';
 import { MoveToFolderScreen } from '../features/folders/MoveToFolderScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { PlayerScreen } from '../features/player/PlayerScreen';
+import { LiveTakeBar } from '../features/recorder/LiveTakeBar';
 import { RecorderScreen } from '../features/recorder/RecorderScreen';
 import { RecordingDetailScreen } from '../features/recording-detail/RecordingDetailScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
@@ -60,6 +61,7 @@ export function RootNavigator(): ReactNode {
           {user && !hasName && <Stack.Screen name="Name" component={NameScreen} />}
           {hasName && SIGNED_IN_SCREENS}
         </Stack.Navigator>
+        <LiveTakeBar />
       </NavigationContainer>
     </UserContext>
   );

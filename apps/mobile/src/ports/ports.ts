@@ -1,7 +1,10 @@
+import type { ActivityPorts } from './activity-ports';
+import type { CapturePorts } from './capture-ports';
 import type { Clipboard } from './clipboard';
 import type { DeviceInfo } from './device-info';
 import type { AppStorage, KeyValueStore } from './key-value-store';
 import type { Links } from './links';
+import type { NativePorts } from './native-ports';
 import type { Network } from './network';
 import type { PlaybackPorts } from './playback-ports';
 
@@ -15,4 +18,4 @@ export interface CorePorts {
 }
 
 /** All that the app asks of the phone. An entry point hands these in. */
-export type Ports = CorePorts & PlaybackPorts;
+export type Ports = CorePorts & CapturePorts & NativePorts & PlaybackPorts & ActivityPorts;

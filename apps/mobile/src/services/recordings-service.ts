@@ -21,8 +21,6 @@ import { call } from './call';
 import { rethrow } from './firebase-errors';
 import { liveDocument, liveQuery, type Live } from './live';
 
-export const LIBRARY_PAGE_SIZE = 24;
-
 export interface LibraryView {
   uid: string;
   context: LibraryContext;

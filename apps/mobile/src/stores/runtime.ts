@@ -4,6 +4,8 @@ import type { Backend } from '../services/backend';
 import { followNetwork } from '../services/connection-service';
 import { createThumbnailSigner, type ThumbnailSigner } from '../services/recordings-service';
 import { errorCodeOf } from '../utils/app-error';
+import { createCapture, type Capture } from './capture';
+import { followUser } from './follow-user';
 import { createLinkStore, type LinkStore } from './link-store';
 import { createNetworkStore, type NetworkStore } from './network-store';
 import { createOfflineCache, type OfflineCache } from './offline-cache';
@@ -12,7 +14,7 @@ import { createSessionStore, type SessionStore } from './session-store';
 import { createToastStore, type ToastStore } from './toast-store';
 
 /** The app without its screens. It outlives them, so uploads go on after a crash or with none. */
-export interface Runtime {
+export interface Runtime extends Capture {
   backend: Backend;
   ports: Ports;
   session: SessionStore;
@@ -31,6 +33,7 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
   const openedLink = createLinkStore();
   const queries = createQueryClient();
   const offlineCache = createOfflineCache(ports.storage);
+  const { stop: stopCapture, ...capture } = createCapture(backend, ports, session);
 
   const stops = [
     ports.network.watch((isOnline) => {
@@ -45,10 +48,13 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
       void offlineCache.remove(() => true);
     }),
     keepSession(session, backend, ports),
+    followUser(session, backend, (uid) => capture.queue.erase(uid)),
+    stopCapture,
     () => queries.clear(),
   ];
 
   return {
+    ...capture,
     backend,
     ports,
     session,

@@ -8,6 +8,7 @@ import { FolderChips } from './FolderChips';
 import { LibraryHeader } from './LibraryHeader';
 import { RecordingGrid } from './RecordingGrid';
 import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
 import { useFollowTeams } from './use-follow-teams';
 
 export function LibraryScreen(): ReactNode {
@@ -32,7 +33,9 @@ export function LibraryScreen(): ReactNode {
       ) : (
         <SearchField query={query} onChange={setQuery} onClose={() => setQuery(null)} />
       )}
-      {query?.trim() ? null : (
+      {query?.trim() ? (
+        <SearchResults query={query} context={context} />
+      ) : (
         <RecordingGrid
           key={`${context.spaceId}/${folderId}`}
           context={context}

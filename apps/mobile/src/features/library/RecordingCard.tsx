@@ -40,7 +40,7 @@ export const RecordingCard = memo(function RecordingCard(props: RecordingCardPro
       onPress={open}
       style={[tw`gap-2 rounded-track border border-white bg-card p-2`, shadows.gridCard, { width }]}
     >
-      <Thumbnail recording={known} style={tw`aspect-[4/3] w-full`}>
+      <Thumbnail recording={known} style={{ aspectRatio: 4 / 3 }}>
         <View style={tw`absolute bottom-1.5 right-1.5`}>
           {recording && status === 'ready' ? (
             <LengthBadge recording={recording} />
@@ -50,7 +50,7 @@ export const RecordingCard = memo(function RecordingCard(props: RecordingCardPro
         </View>
       </Thumbnail>
       <View style={tw`grow gap-0.5 px-1 pb-1`}>
-        <Text variant="row" numberOfLines={2} style={tw`grow`}>
+        <Text variant="row" numberOfLines={2} style={tw`mb-auto`}>
           {known.title}
         </Text>
         {recording && showsOwner && (

@@ -9,13 +9,15 @@ import { Banner } from '../../components/Banner';
 import { LoadState } from '../../components/LoadState';
 import { useContentStyle } from '../../components/Screen';
 import { useIsOnline } from '../../hooks/use-is-online';
-const NONE: never[] = [];
+import { useLivePages } from '../../hooks/use-live-pages';
+import { useQueuedTakes } from '../../hooks/use-queued-takes';
+import { useUser } from '../../hooks/use-session';
+import { liveLibrary } from '../../services/recordings-service';
 import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import { EmptyLibrary } from './EmptyLibrary';
 import { libraryItems, type LibraryItem } from './library-items';
 import { RecordingCard } from './RecordingCard';
-import { useLibrary } from './use-library';
 
 const GUTTER = 20;
 const GAP = 12;
@@ -30,8 +32,12 @@ interface RecordingGridProps {
 export function RecordingGrid({ context, folderId, onLeaveFolder }: RecordingGridProps): ReactNode {
   const { t } = useTranslation();
   const { spaceId } = context;
-  const library = useLibrary(context, folderId);
-  const takes = NONE;
+  const { id: uid } = useUser();
+  const library = useLivePages({
+    key: ['space', spaceId, 'recordings', folderId],
+    live: (backend, count) => liveLibrary(backend, { uid, context, folderId, count }),
+  });
+  const takes = useQueuedTakes();
   const isOnline = useIsOnline();
   const contentStyle = useContentStyle();
   const { columns, cardWidth } = useColumns();
@@ -73,7 +79,7 @@ export function RecordingGrid({ context, folderId, onLeaveFolder }: RecordingGri
       // The footer's height also keeps the last row clear of the + button.
       ListFooterComponent={
         <View style={tw`h-12 justify-center`}>
-          {isOnline && library.hasMore && <ActivityIndicator color={colors.blue} />}
+          {isOnline && library.isLoadingMore && <ActivityIndicator color={colors.blue} />}
         </View>
       }
     />

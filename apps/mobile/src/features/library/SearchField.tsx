@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@showfinch/contracts';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -29,6 +30,7 @@ export function SearchField({ query, onChange, onClose }: SearchFieldProps): Rea
         aria-label={t('library.searchHint')}
         placeholder={t('library.searchHint')}
         placeholderTextColor={colors.muted}
+        maxLength={MAX_SEARCH_LENGTH}
         value={query}
         onChangeText={onChange}
         autoCapitalize="none"
