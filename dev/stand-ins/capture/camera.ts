@@ -35,7 +35,8 @@ export class FakeCamera {
     if (!this.opened || !this.isAvailable) throw new Error('The camera is not open');
     const shot = { kind: 'camera', withSound: this.opened.withMicrophone } as const;
     const footage = await this.studio.footageOf(shot);
-    const writer = new FileWriter(this.studio, request.filePath, footage, (hasRoom) => {
+    const job = { path: request.filePath, footage, patchesHeader: true };
+    const writer = new FileWriter(this.studio, job, (hasRoom) => {
       if (!hasRoom) this.interrupt();
     });
     this.take = { ...request, writer };

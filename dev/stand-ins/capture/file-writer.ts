@@ -1,7 +1,7 @@
 import { Stopwatch } from '@showfinch/mobile/src/capture/stopwatch';
 import type { Clock } from '@showfinch/mobile/src/ports/clock';
 import type { Bytes, FakeFiles } from './files';
-import { closedFile, openFile, type Footage } from './footage';
+import { closedFile, openFile, unpatched, type Footage } from './footage';
 
 export interface Shot {
   kind: 'camera' | 'screen';
@@ -15,37 +15,44 @@ export interface Studio {
   footageOf(shot: Shot): Promise<Footage>;
 }
 
-/** Writes footage into a file a little at a time, and patches its header when it closes it. */
+interface Job {
+  path: string;
+  footage: Footage;
+  /** A camera does, when it closes the file. A screen recorder only appends. */
+  patchesHeader: boolean;
+}
+
+/** Writes footage into a file a little at a time. */
 export class FileWriter {
   readonly stopwatch: Stopwatch;
 
   constructor(
     private readonly studio: Studio,
-    private readonly path: string,
-    private readonly footage: Footage,
+    private readonly job: Job,
     onSecond: (hasRoom: boolean) => void | Promise<void>,
   ) {
-    studio.files.write(path, new Uint8Array());
-    this.stopwatch = new Stopwatch(studio.clock, async () =>
-      onSecond(this.write(openFile(footage, this.stopwatch.elapsedMs))),
-    );
+    studio.files.write(job.path, new Uint8Array());
+    this.stopwatch = new Stopwatch(studio.clock, async () => {
+      const file = openFile(job.footage, this.stopwatch.elapsedMs);
+      await onSecond(this.write(job.patchesHeader ? unpatched(job.footage, file) : file));
+    });
     this.stopwatch.run();
   }
 
   get writtenBytes(): number {
-    return this.studio.files.has(this.path) ? this.studio.files.read(this.path).length : 0;
+    return this.studio.files.has(this.job.path) ? this.studio.files.read(this.job.path).length : 0;
   }
 
   close(): void {
     this.stopwatch.halt();
-    this.write(closedFile(this.footage, this.stopwatch.elapsedMs));
+    this.write(closedFile(this.job.footage, this.stopwatch.elapsedMs));
   }
 
   /** Gives false if the disk has no room. A file that was deleted meanwhile stays deleted. */
   private write(bytes: Bytes): boolean {
     const { files } = this.studio;
     if (bytes.length - this.writtenBytes > files.freeBytes) return false;
-    if (files.has(this.path)) files.write(this.path, bytes);
+    if (files.has(this.job.path)) files.write(this.job.path, bytes);
     return true;
   }
 }

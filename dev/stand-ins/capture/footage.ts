@@ -17,21 +17,21 @@ interface Box {
   end: number;
 }
 
-/** The file as a writer has left it after `elapsedMs`, with a header that is not yet patched. */
+/** As much of the footage as a writer has flushed after `elapsedMs`. */
 export function openFile({ bytes, durationMs }: Footage, elapsedMs: number): Bytes {
   const media = boxesOf(bytes, 'mdat');
-  const [first] = media;
-  if (!first) throw new Error('The footage holds no media');
+  const end = isFragmented(bytes)
+    ? media.slice(0, Math.floor(elapsedMs / FRAGMENT_MS)).at(-1)?.end
+    : (media[0]?.end ?? 0) * Math.min(1, elapsedMs / durationMs);
+  return bytes.subarray(0, end ?? 0);
+}
 
-  if (!isFragmented(bytes)) {
-    const share = Math.min(1, elapsedMs / durationMs);
-    const end = first.start + Math.floor((first.end - first.start) * share);
-    return withField(bytes.subarray(0, end), { at: first.start, value: 0 });
-  }
-
-  const flushed = media.slice(0, Math.floor(elapsedMs / FRAGMENT_MS)).at(-1);
+/** The open file as a camera has it: one field of the header is filled in only when it closes. */
+export function unpatched({ bytes }: Footage, file: Bytes): Bytes {
+  const mediaLength = boxesOf(bytes, 'mdat')[0]?.start ?? 0;
   const modificationTime = (boxesOf(bytes, 'moov')[0]?.start ?? 0) + 24;
-  return withField(bytes.subarray(0, flushed?.end ?? 0), { at: modificationTime, value: 1 });
+  const field = isFragmented(bytes) ? modificationTime : mediaLength;
+  return new Uint8Array(file).fill(1, field, field + 4);
 }
 
 /** The file of a take that was stopped after `elapsedMs`. */
@@ -43,10 +43,6 @@ export function closedFile({ bytes }: Footage, elapsedMs: number): Bytes {
 
 function isFragmented(bytes: Bytes): boolean {
   return boxesOf(bytes, 'moof').length > 0;
-}
-
-function withField(bytes: Bytes, { at, value }: { at: number; value: number }): Bytes {
-  return new Uint8Array(bytes).fill(value, at, at + 4);
 }
 
 function boxesOf(bytes: Bytes, type: string): Box[] {

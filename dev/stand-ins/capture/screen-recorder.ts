@@ -44,7 +44,8 @@ export class FakeScreenRecorder implements ScreenRecorder {
       sentParts: [],
       turns: [],
     };
-    const writer = new FileWriter(this.studio, take.filePath, footage, (hasRoom) =>
+    const job = { path: take.filePath, footage, patchesHeader: false };
+    const writer = new FileWriter(this.studio, job, (hasRoom) =>
       hasRoom ? this.sendPartIfDue() : this.end('diskFull'),
     );
     this.live = { take, writer };

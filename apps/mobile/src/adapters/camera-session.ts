@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import {
   CommonDynamicRanges,
   CommonResolutions,
@@ -46,6 +46,10 @@ export class OpenCamera {
       session.addOnInterruptionEndedListener(() => onStatus('ready')),
       session.addOnInterruptionStartedListener(() => this.lose()),
       session.addOnErrorListener(() => this.lose()),
+      // Android mutes an app that has left the screen, and takes its camera only later.
+      AppState.addEventListener('change', (state) => {
+        if (state === 'background') this.take?.stop();
+      }),
     ];
     await session.configure([
       {

@@ -1,7 +1,7 @@
 import type { Aspect } from '@showfinch/contracts';
 import type { Facing } from '../ports/camera';
-import type { CapturePorts } from '../ports/capture-ports';
 import type { LiveTake, Writer } from './live-take';
+import type { RecorderPorts } from './recorder-ports';
 import { turnsOf, type Reading } from './turn-log';
 
 interface CameraTake {
@@ -13,7 +13,7 @@ interface CameraTake {
 }
 
 export async function startCamera(
-  { camera, files }: Pick<CapturePorts, 'camera' | 'files'>,
+  { camera, files }: RecorderPorts,
   take: LiveTake,
   facing: Facing,
 ): Promise<CameraTake> {

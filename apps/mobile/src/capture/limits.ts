@@ -3,11 +3,11 @@ import { MAX_FILE_BYTES, MAX_VIDEO_MS } from '@showfinch/contracts';
 const MEBIBYTE = 2 ** 20;
 
 // A take is checked once a cut, and its file still has to be closed, so it stops a little early.
-const LONGEST_TAKE_MS = MAX_VIDEO_MS - 10_000;
-const LARGEST_TAKE_BYTES = MAX_FILE_BYTES - 64 * MEBIBYTE;
+export const LONGEST_TAKE_MS = MAX_VIDEO_MS - 10_000;
+export const LARGEST_TAKE_BYTES = MAX_FILE_BYTES - 64 * MEBIBYTE;
 
 /** Leaves room for the file's index, one part's copy and the queue's rows. */
-const FULL_DISK_BYTES = 100 * MEBIBYTE;
+export const FULL_DISK_BYTES = 100 * MEBIBYTE;
 /** About a quarter of an hour of video. */
 const LOW_DISK_BYTES = 600 * MEBIBYTE;
 

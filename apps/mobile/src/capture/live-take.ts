@@ -1,7 +1,7 @@
 import type { Turn } from '@showfinch/contracts';
-import type { Ports } from '../ports/ports';
 import type { UploadQueue } from '../uploads/upload-queue';
 import { diskSpaceOf, hasReachedLimit } from './limits';
+import type { RecorderPorts } from './recorder-ports';
 import { Stopwatch } from './stopwatch';
 
 const CUT_EVERY_MS = 5000;
@@ -41,7 +41,7 @@ export class LiveTake {
   constructor(
     readonly id: string,
     readonly kind: CaptureMode,
-    private readonly ports: Pick<Ports, 'clock' | 'deviceInfo' | 'liveIndicator' | 'screenAwake'>,
+    private readonly ports: RecorderPorts,
     private readonly queue: UploadQueue,
     private readonly onChange: () => void,
   ) {

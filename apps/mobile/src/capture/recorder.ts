@@ -1,13 +1,13 @@
 import type { Aspect, LibraryContext } from '@showfinch/contracts';
 import { createStore } from 'zustand/vanilla';
 import type { Facing } from '../ports/camera';
-import type { Ports } from '../ports/ports';
 import type { Unsubscribe } from '../ports/unsubscribe';
 import type { UploadQueue } from '../uploads/upload-queue';
 import { startCamera } from './camera-writer';
 import { diskSpaceOf } from './limits';
 import { LiveTake, type CaptureMode, type LiveState, type StopReason } from './live-take';
 import { newRecordingId, titleFromDate } from './new-take';
+import type { RecorderPorts } from './recorder-ports';
 import { followScreenTakes } from './screen-takes';
 
 export interface RecorderState {
@@ -41,7 +41,7 @@ export class Recorder {
   private live: LiveTake | null = null;
 
   constructor(
-    private readonly ports: Ports,
+    private readonly ports: RecorderPorts,
     private readonly queue: UploadQueue,
     private readonly currentContext: () => LibraryContext,
   ) {}

@@ -1,10 +1,10 @@
-import type { Ports } from '../ports/ports';
 import type { ScreenTake } from '../ports/screen-recorder';
 import type { Unsubscribe } from '../ports/unsubscribe';
 import type { UploadQueue } from '../uploads/upload-queue';
 import type { StopReason, Writer } from './live-take';
+import type { RecorderPorts } from './recorder-ports';
 
-export interface ScreenTakeEvents {
+interface ScreenTakeEvents {
   /** The queue has not seen this take: it has just begun, perhaps from Control Center. */
   onNew(take: ScreenTake): void;
   onLive(take: ScreenTake, writer: Writer): void;
@@ -13,7 +13,7 @@ export interface ScreenTakeEvents {
 
 /** Keeps one account's queue in step with the screen recorder, which may outlive the app. */
 export function followScreenTakes(
-  { screenRecorder, files }: Pick<Ports, 'screenRecorder' | 'files'>,
+  { screenRecorder, files }: RecorderPorts,
   queue: UploadQueue,
   events: ScreenTakeEvents,
 ): Unsubscribe {

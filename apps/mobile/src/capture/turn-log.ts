@@ -15,7 +15,7 @@ interface Start {
 }
 
 /** The turns that make a camera's picture upright, from how the phone was held up to `endMs`. */
-export function turnsOf(start: Start, readings: Reading[], endMs: number): Turn[] {
+export function turnsOf(start: Start, readings: readonly Reading[], endMs: number): Turn[] {
   const turns: Turn[] = [];
   readings.forEach(({ atMs, rotation }, index) => {
     const heldMs = (readings[index + 1]?.atMs ?? endMs) - atMs;

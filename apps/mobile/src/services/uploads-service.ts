@@ -1,6 +1,6 @@
 import type { Files } from '../ports/files';
 import type { MediaStore, RemoteRecordings } from '../ports/media-store';
-import { errorCodeOf } from '../utils/app-error';
+import { errorCodeOf, type ErrorCode } from '../utils/app-error';
 import type { Backend } from './backend';
 import { call } from './call';
 import { deleteRecording, liveRecording, openRecording } from './recordings-service';
@@ -11,8 +11,10 @@ export function createMediaStore(backend: Backend, files: Files): MediaStore {
 
     // Each try signs anew, so a URL that has expired is never used twice.
     async putPart(uploadId, number, { path, bytes, onProgress }) {
-      const { urls } = await call(backend, 'signParts', { uploadId, parts: [{ number, bytes }] });
-      await Promise.all(urls.map((url) => files.put(path, url, onProgress)));
+      const signing = call(backend, 'signParts', { uploadId, parts: [{ number, bytes }] });
+      // The server needs no part of a file that the system has delivered without the app.
+      const url = (await signing.catch(ignore('uploadFinished')))?.urls[0];
+      if (url) await files.put(path, url, onProgress);
     },
 
     async complete(uploadId, parts, turns) {
@@ -29,14 +31,17 @@ export function createRemoteRecordings(backend: Backend): RemoteRecordings {
   return {
     report: (uploadId, status) => call(backend, 'reportUpload', { uploadId, status }),
 
-    remove: (recordingId) =>
-      deleteRecording(backend, recordingId).catch((error: unknown) => {
-        if (errorCodeOf(error) !== 'notFound') throw error;
-      }),
+    remove: (recordingId) => deleteRecording(backend, recordingId).catch(ignore('notFound')),
 
     watch: (recordingId, listener) =>
       liveRecording(backend, recordingId)(listener, (error) => {
         if (error.code === 'notAllowed') listener(null);
       }),
+  };
+}
+
+function ignore(code: ErrorCode): (error: unknown) => undefined {
+  return (error) => {
+    if (errorCodeOf(error) !== code) throw error;
   };
 }

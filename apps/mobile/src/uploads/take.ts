@@ -50,7 +50,3 @@ export interface QueuedTake extends TakeFacts {
   /** From 0 to 1. */
   progress: number;
 }
-
-export function isRecorded({ kind }: Pick<Take, 'kind'>): boolean {
-  return kind === 'camera' || kind === 'screen';
-}

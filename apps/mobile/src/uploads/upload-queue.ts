@@ -1,8 +1,8 @@
-import type { PartDigest, Turn } from '@showfinch/contracts';
+import { isTake, type PartDigest, type Turn } from '@showfinch/contracts';
 import type { AppStorage } from '../ports/key-value-store';
 import type { Unsubscribe } from '../ports/unsubscribe';
 import { QueueRows } from './queue-rows';
-import { isRecorded, type NewTake, type QueuedTake, type Take } from './take';
+import type { NewTake, QueuedTake, Take } from './take';
 import { Upload } from './upload';
 import { UploadRunner, type RunnerPorts } from './upload-runner';
 import { removeFromPhone } from './upload-steps';
@@ -93,7 +93,7 @@ export class UploadQueue {
     if (!this.rows) throw new Error('No account has opened the queue');
     const take: Take = {
       ...newTake,
-      phase: isRecorded(newTake) ? 'writing' : 'finished',
+      phase: isTake(newTake.kind) ? 'writing' : 'finished',
       ticket: null,
       turns: [],
       attempts: 0,

@@ -1,8 +1,8 @@
+import { isTake } from '@showfinch/contracts';
 import type { Clock } from '../ports/clock';
 import type { RemoteState } from '../ports/media-store';
 import { errorCodeOf } from '../utils/app-error';
 import { nextStep, type Step } from './next-step';
-import { isRecorded } from './take';
 import type { Upload } from './upload';
 import { PartMissing, removeFromPhone, type StepPorts } from './upload-steps';
 
@@ -119,5 +119,5 @@ function byUrgency(a: Upload, b: Upload): number {
 
 function rankOf({ take }: Upload): number {
   if (take.phase === 'writing') return 0;
-  return isRecorded(take) ? 1 : 2;
+  return isTake(take.kind) ? 1 : 2;
 }

@@ -23,6 +23,8 @@ export class PartMissing extends Error {
 export async function create({ mediaStore }: StepPorts, upload: Upload): Promise<void> {
   const { id: recordingId, orgId, spaceId, kind, title, aspect } = upload.take;
   const request = { recordingId, orgId, spaceId, kind, title, ...(aspect && { aspect }) };
+  // The server must not hear of a take that a crash would make the phone forget.
+  await upload.rows.flush();
   upload.update({ ticket: await mediaStore.createUpload(request) });
   upload.mustCreate = false;
 }
