@@ -1,3 +1,9 @@
+import { useLive } from '../../hooks/use-live';
+import { useUser } from '../../hooks/use-session';
+import { liveUnread } from '../../services/inbox-service';
+
 export function useUnreadCount(): number {
-  return 0;
+  const { id: uid } = useUser();
+  const unread = useLive({ key: ['unread', uid], live: (backend) => liveUnread(backend, uid) });
+  return unread.data?.length ?? 0;
 }
