@@ -1,0 +1,111 @@
+import type { OpenedRecording } from '@showfinch/contracts';
+import CaptionsOff from 'lucide-react-native/icons/captions-off';
+import Link from 'lucide-react-native/icons/link';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsKeyboardShown } from '../../hooks/use-is-keyboard-shown';
+import { useIsOnline } from '../../hooks/use-is-online';
+import type { Playback } from '../../stores/playback-store';
+import { tw } from '../../theme/tw';
+import { Banner, OfflineBanner } from '../Banner';
+import { RowGroup } from '../Card';
+import { CommentsPanel } from '../comments/CommentsPanel';
+import type { Discussion } from '../comments/use-discussion';
+import { InsightPanel } from '../insights/InsightPanel';
+import { Row } from '../Row';
+import { PanelTabs, type PanelTab } from './PanelTabs';
+
+const INSIGHT_TABS = ['summary', 'chapters', 'transcript'] as const;
+
+export interface PanelProps {
+  opened: OpenedRecording | undefined;
+  playback: Playback;
+  discussion: Discussion;
+  firstTab: PanelTab;
+  /** Gives the owner's own tab. */
+  renderDetails?(showComments: () => void): ReactNode;
+}
+
+export function Panel({
+  opened,
+  playback,
+  discussion,
+  firstTab,
+  renderDetails,
+}: PanelProps): ReactNode {
+  const [chosen, setChosen] = useState(firstTab);
+  const isKeyboardShown = useIsKeyboardShown();
+  const tabs: PanelTab[] = renderDetails ? ['details', ...tabsOf(opened)] : tabsOf(opened);
+  const active = tabs.includes(chosen) ? chosen : tabs[0];
+  const insightTab = INSIGHT_TABS.find((tab) => tab === active);
+
+  return (
+    <>
+      {!isKeyboardShown && active && <PanelTabs tabs={tabs} active={active} onChange={setChosen} />}
+      {!isKeyboardShown && <Notices opened={opened} />}
+      {/* These two stay mounted, so that a download or a draft outlasts a look at another tab. */}
+      <View style={active === 'details' ? tw`flex-1` : tw`hidden`}>
+        {renderDetails?.(() => setChosen('comments'))}
+      </View>
+      <View style={active === 'comments' ? tw`flex-1` : tw`hidden`}>
+        {opened && tabs.includes('comments') && (
+          <CommentsPanel opened={opened} playback={playback} discussion={discussion} />
+        )}
+      </View>
+      {opened && insightTab && (
+        <View style={tw`flex-1 pt-2`}>
+          <InsightPanel
+            tab={insightTab}
+            state={opened.insightsState}
+            insights={opened.insights}
+            playhead={playback}
+            onSeek={playback.seek}
+          />
+        </View>
+      )}
+      {!active && <GuestNote />}
+    </>
+  );
+}
+
+function tabsOf(opened: OpenedRecording | undefined): PanelTab[] {
+  if (!opened) return [];
+  const { role, kind, status, insightsState } = opened;
+  const hasInsights = status === 'ready' && kind !== 'importPhoto' && insightsState !== 'failed';
+  const insightTabs = hasInsights ? INSIGHT_TABS : [];
+  return role === 'guest' ? [...insightTabs] : ['comments', ...insightTabs];
+}
+
+function Notices({ opened }: Pick<PanelProps, 'opened'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={!useIsOnline() && tw`-mb-3 pt-3`}>
+        <OfflineBanner />
+      </View>
+      {opened?.partial && (
+        <View style={tw`px-5 pt-3`}>
+          <Banner icon={TriangleAlert} tone="amber" text={t('player.partial')} />
+        </View>
+      )}
+      {opened?.status === 'ready' && opened.insightsState === 'failed' && (
+        <View style={tw`px-5 pt-3`}>
+          <Banner icon={CaptionsOff} tone="purple" text={t('player.transcriptUnavailable')} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function GuestNote(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={tw`p-5`}>
+      <RowGroup>
+        <Row icon={Link} title={t('player.guestTitle')} subtitle={t('player.guestText')} />
+      </RowGroup>
+    </View>
+  );
+}

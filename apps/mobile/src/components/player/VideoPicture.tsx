@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { OpenedRecording } from '@showfinch/contracts';
+import Tv from 'lucide-react-native/icons/tv';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+import { useStore } from 'zustand';
+import { useCaptionsSetting } from '../../hooks/use-captions-setting';
+import { useCastDevice } from '../../hooks/use-cast-device';
+import { useRuntime } from '../../hooks/use-runtime';
+import type { Playback } from '../../stores/playback-store';
+import { tw } from '../../theme/tw';
+import { CaptionOverlay } from '../insights/CaptionOverlay';
+import { Output } from './Output';
+import { StageNotice } from './StageNotice';
+
+export interface VideoPictureProps {
+  opened: OpenedRecording;
+  playback: Playback;
+  isUnderControls: boolean;
+}
+
+/** The video with its captions: on the connected TV if there is one, and here otherwise. */
+export function VideoPicture({ opened, playback, isUnderControls }: VideoPictureProps): ReactNode {
+  const { title, captionsUrl, thumbnailUrl, insights } = opened;
+  const { t } = useTranslation();
+  const { video, cast } = useRuntime().ports;
+  const showsCaptions = useCaptionsSetting().isOn;
+  const device = useCastDevice();
+  const isFocused = useIsFocused();
+  const isUntouched = useStore(
+    playback,
+    ({ hasStarted, positionMs }) => !hasStarted && positionMs === 0,
+  );
+
+  // Of several players in the stack, the TV belongs to the one on top.
+  if (device && isFocused) {
+    return (
+      <>
+        <Output
+          key="tv"
+          playback={playback}
+          on={cast.Receiver}
+          extra={{ title, captionsUrl, showsCaptions }}
+        />
+        <StageNotice icon={Tv} title={t('player.cast.playingOn', { name: device.name })} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Output key="phone" playback={playback} on={video.View} extra={{}} />
+      {isUntouched && thumbnailUrl !== null && (
+        <Image source={{ uri: thumbnailUrl }} resizeMode="contain" style={tw`absolute inset-0`} />
+      )}
+      {showsCaptions && insights && (
+        <CaptionOverlay
+          transcript={insights.transcript}
+          playhead={playback}
+          raised={isUnderControls}
+        />
+      )}
+    </>
+  );
+}

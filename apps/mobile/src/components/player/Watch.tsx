@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import type { Opening } from '../../hooks/use-opened-recording';
+import { useWindowShape } from '../../hooks/use-window-shape';
+import type { Playback } from '../../stores/playback-store';
+import { tw } from '../../theme/tw';
+import { useDiscussion } from '../comments/use-discussion';
+import { PageGradient } from '../PageGradient';
+import { Screen } from '../Screen';
+import { CastButton } from './CastButton';
+import { Controls } from './Controls';
+import type { Facts } from './facts';
+import { Markers } from './Markers';
+import { NotReady } from './NotReady';
+import { Panel, type PanelProps } from './Panel';
+import { Picture } from './Picture';
+import { PictureFrame } from './PictureFrame';
+import { ReactionOverlay } from './ReactionOverlay';
+import { Scrubber } from './Scrubber';
+import { StageBar } from './StageBar';
+import { useFullScreen } from './use-full-screen';
+import { WatchHeader } from './WatchHeader';
+
+interface WatchProps extends Pick<PanelProps, 'renderDetails' | 'firstTab'> {
+  facts: Facts;
+  opening: Opening;
+  playback: Playback;
+  /** A button at the header's end. */
+  action: ReactNode;
+}
+
+/**
+ * The stage and the panel of tabs, which stands under it or beside it. Every layout is the same
+ * tree, so turning, unfolding and full screen restart no video and lose no draft.
+ */
+export function Watch({ facts, opening, playback, action, ...panel }: WatchProps): ReactNode {
+  const { opened } = opening;
+  const { isWide } = useWindowShape();
+  const discussion = useDiscussion(opened);
+  const fullScreen = useFullScreen(playback);
+  const ready = opened?.playbackUrl ? opened : undefined;
+  const video = ready?.kind === 'importPhoto' ? undefined : ready;
+  const fills = isWide || fullScreen.isOn;
+
+  function pressPicture(): void {
+    if (!video) fullScreen.toggle();
+    else if (fullScreen.hidesControls) fullScreen.wake();
+    else if (playback.getState().isPaused) playback.play();
+    else playback.pause();
+  }
+
+  return (
+    <Screen onStage>
+      {fullScreen.isOn && <StatusBar hidden />}
+      <View style={[tw`flex-1`, isWide && tw`flex-row`]}>
+        {/* The stage gives way when the keyboard would squeeze the panel. */}
+        <View style={fills ? tw`flex-1` : tw`shrink overflow-hidden`}>
+          <StageBar edge="top" fullScreen={fullScreen}>
+            <WatchHeader facts={facts}>
+              {video && <CastButton />}
+              {action}
+            </WatchHeader>
+          </StageBar>
+          <PictureFrame aspect={ready?.aspect ?? 'landscape'} fills={fills}>
+            {ready ? (
+              <Picture
+                opened={ready}
+                playback={playback}
+                onPress={pressPicture}
+                isUnderControls={fullScreen.isOn && !fullScreen.hidesControls}
+              />
+            ) : (
+              <NotReady
+                status={facts.status}
+                failureReason={facts.failureReason}
+                opening={opening}
+              />
+            )}
+            <ReactionOverlay reactions={discussion.reactions} playback={playback} />
+          </PictureFrame>
+          {video && (
+            <StageBar edge="bottom" fullScreen={fullScreen}>
+              <Scrubber playback={playback}>
+                <Markers discussion={discussion} durationMs={video.durationMs} />
+              </Scrubber>
+              <Controls
+                playback={playback}
+                hasCaptions={Boolean(video.insights?.transcript.length)}
+                isFullScreen={fullScreen.isOn}
+                onToggleFullScreen={fullScreen.toggle}
+              />
+            </StageBar>
+          )}
+        </View>
+        <View
+          style={[
+            tw`overflow-hidden`,
+            isWide
+              ? tw`w-[44%] min-w-64 max-w-md rounded-tl-sheet`
+              : tw`min-h-48 flex-1 rounded-t-sheet`,
+            fullScreen.isOn && tw`hidden`,
+          ]}
+        >
+          <PageGradient />
+          <Panel {...panel} opened={opened} playback={playback} discussion={discussion} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
