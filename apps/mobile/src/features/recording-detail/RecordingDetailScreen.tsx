@@ -1,5 +1,51 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '../../components/Header';
+import { LoadState } from '../../components/LoadState';
+import { Unavailable } from '../../components/player/Unavailable';
+import { Watch } from '../../components/player/Watch';
+import { ScrollScreen } from '../../components/Screen';
+import { useOpenedRecording } from '../../hooks/use-opened-recording';
+import { usePlayback, useStartMoment } from '../../hooks/use-playback';
+import { useQueuedTake } from '../../hooks/use-queued-takes';
+import { useRecording } from '../../hooks/use-recording';
+import { useUser } from '../../hooks/use-session';
+import { Details } from './Details';
+import { ownRecordingOf } from './own-recording';
+import { RenameButton } from './RenameButton';
 
-export function RecordingDetailScreen(): ReactNode {
-  return null;
+export function RecordingDetailScreen({
+  route,
+}: StaticScreenProps<{ recordingId: string; startMs?: number }>): ReactNode {
+  const { recordingId } = route.params;
+  const { t } = useTranslation();
+  const take = useQueuedTake(recordingId);
+  // The rules refuse, for good, a listener on a recording that the server has not made yet.
+  const live = useRecording(recordingId, take?.shareSlug !== null);
+  const own = ownRecordingOf(live.data ?? undefined, take, useUser().displayName);
+  const opening = useOpenedRecording(own?.shareSlug ?? null);
+  const playback = usePlayback(opening);
+  useStartMoment(playback, route.params);
+
+  if (!own) {
+    const isGone = live.data === null || live.error?.code === 'notAllowed';
+    return (
+      <ScrollScreen header={<BackHeader title={t('player.title')} />}>
+        {isGone ? <Unavailable reason="removed" /> : <LoadState of={live} />}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Watch
+      facts={own}
+      opening={opening}
+      playback={playback}
+      action={own.recording && <RenameButton recording={own.recording} />}
+      firstTab={route.params.startMs === undefined ? 'details' : 'comments'}
+      renderDetails={(showComments) => (
+        <Details own={own} opening={opening} playback={playback} onShowComments={showComments} />
+      )}
+    />
+  );
 }
