@@ -1,3 +1,4 @@
+import { transform } from 'esbuild';
 import { execFile } from 'node:child_process';
 import { mkdir, readFile, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -42,8 +43,10 @@ export async function buildRelease(platform: (typeof PLATFORMS)[number]): Promis
   ]);
 
   const { sources } = JSON.parse(await readFile(`${bundle}.map`, 'utf8')) as { sources: string[] };
+  // Like Hermes, this drops comments, in which the Firebase SDK gives emulator addresses.
+  const { code } = await transform(await readFile(bundle), { minifyWhitespace: true });
   return {
     bytecodeMb: (await stat(`${bundle}.hbc`)).size / 1e6,
-    devTraces: devTracesIn(await readFile(bundle, 'utf8'), sources),
+    devTraces: devTracesIn(code, sources),
   };
 }
