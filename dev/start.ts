@@ -1,18 +1,25 @@
 // npm run dev -- [--lan]
+import type { Server } from '@showfinch/functions/src/core/server';
+import { sweepEdits } from '@showfinch/functions/src/edits/sweep-edits';
+import { STUCK_AFTER_MS } from '@showfinch/functions/src/uploads/job';
+import { sweepUploads } from '@showfinch/functions/src/uploads/sweep-uploads';
 import { context } from 'esbuild';
-import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { parseArgs } from 'node:util';
 import { DEV_ADDRESSES, LOOPBACK, METRO_PORT, originOf, PREVIEW_PORT } from './addresses';
 import type { Backend } from './backend/backend';
 import { logFileOf } from './backend/emulators';
+import { localServer } from './backend/local-server';
 import { isFree } from './backend/ports';
 import { devBundleOptions, startBackend } from './backend/start-backend';
+import { startBundlers } from './bundlers';
 import { LOCAL, ROOT } from './paths';
 import { requirePrerequisites } from './prerequisites';
 import { runCommand } from './run-command';
+import { seedDemo, seedTeam } from './seed/seed';
+import { DEMO_PEOPLE } from './seed/team';
 
 const FOLDERS = {
   home: join(LOCAL, 'dev'),
@@ -36,50 +43,62 @@ async function requireFreePorts(): Promise<void> {
   }
 }
 
-function startTool(folder: string, program: string, args: string[]): ChildProcess {
-  const tool = spawn(program, args, {
-    cwd: join(ROOT, folder),
-    stdio: ['ignore', 'inherit', 'inherit'],
-  });
-  process.once('exit', () => tool.kill());
-  return tool;
-}
-
-function startBundlers({ bindTo }: Backend): ChildProcess[] {
-  const metro = ['start', '--no-interactive', `--host=${bindTo}`, `--port=${METRO_PORT}`];
-  const vite = ['--logLevel=warn', '--strictPort', `--host=${LOOPBACK}`, `--port=${PREVIEW_PORT}`];
-  return [startTool('apps/mobile', 'react-native', metro), startTool('dev/preview', 'vite', vite)];
+/** The emulator's task queues live in memory, so what they held at the last stop is lost. */
+async function resumeLostTasks(server: Server): Promise<void> {
+  const onceOverdue = Date.now() + STUCK_AFTER_MS;
+  await Promise.all([sweepUploads(server, onceOverdue), sweepEdits(server, onceOverdue)]);
 }
 
 function welcome(backend: Backend): string {
+  const logins = Object.values(DEMO_PEOPLE).map(({ email }) => email);
+  const { auth, firestore, functions } = backend.ports;
   return `
 Showfinch is running. Ctrl-C stops it and keeps its data.
 
-  The app in a browser  http://${LOOPBACK}:${PREVIEW_PORT}
-  Mail and sign-in codes  ${originOf(backend, 'devServer')}/inbox
+  Preview        http://${LOOPBACK}:${PREVIEW_PORT}
+  Test logins    ${logins.join(', ')}, or any new address
+  Sign-in codes  ${originOf(backend, 'devServer')}/inbox
+  Metro          http://${backend.host}:${METRO_PORT}
+  Emulators      ${backend.host}: Auth ${auth}, Firestore ${firestore}, Functions ${functions}
+  Server log     ${relative(ROOT, logFileOf(backend))}
 `;
+}
+
+async function addDemoVideos(server: Server, stop: AbortSignal): Promise<void> {
+  const outcome = await seedDemo(server, stop).then(
+    () => 'The demo videos are ready.',
+    (error: Error) => `The next start adds the rest of the demo videos. ${error.message}`,
+  );
+  if (!stop.aborted) console.log(outcome);
 }
 
 runCommand(async () => {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   requirePrerequisites();
   await requireFreePorts();
+
+  const stop = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
   console.log('Starting the emulators…');
   const host = lan ? lanAddress() : LOOPBACK;
   const backend = await startBackend({ ...DEV_ADDRESSES, host }, FOLDERS);
+  if (stop.signal.aborted) return backend.stop();
 
-  const stopAsked = new Promise<'asked'>((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
-      process.on(signal, () => resolve('asked'));
-  });
+  const bundlers = startBundlers(backend.bindTo);
+  const endings = [backend.stopped, ...bundlers.map((bundler) => once(bundler, 'exit'))];
+  const timeToStop = Promise.race([once(stop.signal, 'abort'), ...endings]);
+
+  const server = localServer();
   await (await context(devBundleOptions(FOLDERS.functions))).watch();
-  const bundlers = startBundlers(backend);
-  const bundlersEnded = bundlers.map((bundler) => once(bundler, 'exit'));
+  await Promise.all([seedTeam(server), resumeLostTasks(server)]);
   console.log(welcome(backend));
+  const seeding = addDemoVideos(server, stop.signal);
 
-  const cause = await Promise.race([stopAsked, backend.stopped, ...bundlersEnded]);
+  await timeToStop;
+  const wasAsked = stop.signal.aborted;
   console.log('\nSaving the data and stopping…');
   for (const bundler of bundlers) bundler.kill();
-  await Promise.all([backend.stop(), ...bundlersEnded]);
-  if (cause !== 'asked') throw new Error(`A server ended. See above, or ${logFileOf(backend)}.`);
+  if (wasAsked) await seeding;
+  await Promise.all([backend.stop(), ...endings]);
+  if (!wasAsked) throw new Error(`A server ended. See above, or ${logFileOf(backend)}.`);
 });

@@ -28,13 +28,17 @@ export async function idTokenFor(customToken: string): Promise<string> {
   return idToken;
 }
 
+export async function sessionOf({ auth }: Server, account: Caller): Promise<TestUser> {
+  const customToken = await auth.createCustomToken(account.uid);
+  return { ...account, customToken, idToken: await idTokenFor(customToken) };
+}
+
 /** A signed-in account with no organization, made without the mail and the code. */
 export async function aUser(
-  { auth, db }: Server,
+  server: Server,
   { displayName = 'Sam Sample', email = uniqueEmail() } = {},
 ): Promise<TestUser> {
-  const { uid } = await auth.createUser({ email, emailVerified: true });
-  await users(db).doc(uid).set({ email, displayName, createdAt: Timestamp.now() });
-  const customToken = await auth.createCustomToken(uid);
-  return { uid, email, displayName, customToken, idToken: await idTokenFor(customToken) };
+  const { uid } = await server.auth.createUser({ email, emailVerified: true });
+  await users(server.db).doc(uid).set({ email, displayName, createdAt: Timestamp.now() });
+  return sessionOf(server, { uid, email, displayName });
 }
