@@ -21,7 +21,7 @@ export class Phone extends Hands {
 
   constructor(
     readonly ports: StandIns,
-    private readonly radio: Radio,
+    readonly radio: Radio,
   ) {
     super();
   }

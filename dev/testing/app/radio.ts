@@ -7,13 +7,16 @@ import type { FakeNetwork } from '../../stand-ins/core';
 export interface Radio {
   /** Where the phone finds the backend. */
   addresses: Addresses;
+  /** From now on the phone seems online, and no request gets a reply. */
+  stall(): void;
   close(): void;
 }
 
-/** One phone's own way to Auth and the functions, which really is cut while it is offline. */
+/** One phone's own way to the emulators, which really is cut while it is offline. */
 export async function openRadio(backend: Addresses, network: FakeNetwork): Promise<Radio> {
   const relays: Server[] = [];
   const sockets = new Set<Socket>();
+  let isStalled = false;
   const cut = (): void => sockets.forEach((socket) => socket.destroy());
   network.watch((isOnline) => isOnline || cut());
 
@@ -21,6 +24,7 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
     const relay = createServer((socket) => {
       if (!network.isOnline) return socket.resetAndDestroy();
       sockets.add(socket);
+      if (isStalled) return socket;
       return pipeline(socket, connect(port, backend.host), socket, () => sockets.delete(socket));
     });
     relays.push(relay);
@@ -28,14 +32,19 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
     return (relay.address() as AddressInfo).port;
   }
 
-  const { auth, functions } = backend.ports;
+  const { auth, firestore, functions } = backend.ports;
   const ports = {
     ...backend.ports,
     auth: await relayTo(auth),
+    firestore: await relayTo(firestore),
     functions: await relayTo(functions),
   };
   return {
     addresses: { host: LOOPBACK, ports },
+    stall() {
+      isStalled = true;
+      cut();
+    },
     close() {
       cut();
       relays.forEach((relay) => relay.close());
