@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { waitFor } from '../wait-for';
 
 type Name = string | RegExp;
-type Queries = ReturnType<typeof within>;
+export type Queries = ReturnType<typeof within>;
 type Element = RenderResult['root'];
 
 const TAPPABLE = /^(button|tab|radio|checkbox|link|menuitem)$/;
@@ -11,7 +11,7 @@ const TIMEOUT_MS = 45_000;
 
 /** Uses the screens as a person does. Each method waits until what it needs is there. */
 export abstract class Hands {
-  abstract get view(): RenderResult;
+  abstract get view(): Queries;
 
   /** What is in front: an open dialog or sheet, or else the focused screen. */
   get front(): Queries {

@@ -11,8 +11,10 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
-// The stack navigator touches a deprecated API as it loads, which would warn in every test file.
+// The stack navigator and the sheet warn of their own code, in every test that shows them.
+const LIBRARY_WARNINGS =
+  /InteractionManager has been deprecated|\[Reanimated\] Dependencies|scrollable node handle/;
 const warn = console.warn;
 console.warn = (message: unknown, ...more: unknown[]): void => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...more);
+  if (!LIBRARY_WARNINGS.test(String(message))) warn(message, ...more);
 };

@@ -2,7 +2,7 @@ import { afterEach } from '@jest/globals';
 import { keychainPersistence } from '@showfinch/mobile/src/adapters/keychain-persistence';
 import { App } from '@showfinch/mobile/src/App';
 import { createRuntime, type Runtime } from '@showfinch/mobile/src/stores/runtime';
-import { act, render, type RenderResult } from '@testing-library/react-native';
+import { act, within } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { randomUUID } from 'node:crypto';
 import { Dimensions } from 'react-native';
@@ -10,14 +10,15 @@ import { currentBackend } from '../../backend/backend';
 import { connectEmulators } from '../../stand-ins/emulated-backend';
 import { signInDirectly } from '../../stand-ins/sign-in';
 import type { TestUser } from '../users';
-import { Hands } from './hands';
+import { showOnPhone } from './desk';
+import { Hands, type Queries } from './hands';
 import { openRadio, type Radio } from './radio';
 import { createStandIns, type StandIns } from './stand-ins';
 
 /** A phone with Showfinch on it. Its ports, and what they store, outlast a relaunch. */
 export class Phone extends Hands {
   private readonly name = randomUUID();
-  private app: { runtime: Runtime; view: RenderResult } | null = null;
+  private app: { runtime: Runtime; view: Queries } | null = null;
 
   constructor(
     readonly ports: StandIns,
@@ -26,7 +27,7 @@ export class Phone extends Hands {
     super();
   }
 
-  get view(): RenderResult {
+  get view(): Queries {
     return this.running().view;
   }
 
@@ -38,15 +39,15 @@ export class Phone extends Hands {
     const persistence = keychainPersistence(this.ports.keychain);
     const backend = connectEmulators(this.radio.addresses, persistence, this.name);
     const runtime = createRuntime(backend, this.ports);
-    this.app = { runtime, view: render(<App runtime={runtime} />) };
+    this.app = { runtime, view: within(showOnPhone(this.name, <App runtime={runtime} />)) };
   }
 
   /** Ends the app without warning, as the system or a crash does. */
   async kill(): Promise<void> {
     if (!this.app) return;
-    const { runtime, view } = this.app;
+    const { runtime } = this.app;
     this.app = null;
-    view.unmount();
+    showOnPhone(this.name, null);
     runtime.stop();
     await deleteApp(runtime.backend.auth.app);
   }
@@ -73,7 +74,7 @@ export class Phone extends Hands {
     this.radio.close();
   }
 
-  private running(): { runtime: Runtime; view: RenderResult } {
+  private running(): { runtime: Runtime; view: Queries } {
     if (!this.app) throw new Error('The app is not running on this phone');
     return this.app;
   }
