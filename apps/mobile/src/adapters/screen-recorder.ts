@@ -1,6 +1,6 @@
-import { MAX_FILE_BYTES, MAX_PART_BYTES, MAX_VIDEO_MS } from '@showfinch/contracts';
 import { AppState, Platform } from 'react-native';
 import NativeScreenRecorder from '../../specs/NativeScreenRecorder';
+import { FULL_DISK_BYTES, LARGEST_TAKE_BYTES, LONGEST_TAKE_MS } from '../capture/limits';
 import type { ScreenRecorder, ScreenTake } from '../ports/screen-recorder';
 import { watchScreenTakes } from './screen-takes';
 
@@ -42,9 +42,9 @@ function waitForTake(recordingId: string): Wait {
 export function createScreenRecorder(functionsUrl: string): ScreenRecorder {
   NativeScreenRecorder.configure(
     `${functionsUrl}/signParts`,
-    MAX_VIDEO_MS - 5000,
-    MAX_FILE_BYTES - MAX_PART_BYTES,
-    MAX_PART_BYTES,
+    LONGEST_TAKE_MS,
+    LARGEST_TAKE_BYTES,
+    FULL_DISK_BYTES,
   );
   let wait: Wait | undefined;
 
