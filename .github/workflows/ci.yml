@@ -23,5 +23,4 @@ jobs:
           distribution: temurin
           java-version: 21
       - uses: mamba-org/setup-micromamba@v2
-      - run: npm install --global firebase-tools@14.27.0
       - run: .ci/run

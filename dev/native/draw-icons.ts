@@ -53,7 +53,7 @@ runCommand(async () => {
   }
 
   // Android may mask the first two to a circle of 61% of their width.
-  await writeDrawable('ic_launcher_foreground', 108, colors.white, 0.48);
+  await writeDrawable('ic_launcher_foreground', 108, colors.white, 0.46);
   await writeDrawable('launch_mark', 108, colors.blue, 0.5);
   await writeDrawable('ic_notification', 24, colors.white, 1);
 

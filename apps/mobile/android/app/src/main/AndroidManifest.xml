@@ -68,6 +68,18 @@
       android:exported="false"
       android:foregroundServiceType="dataSync" />
 
+    <!-- Asks Google Play services to install the photo picker on Android 12 and earlier. -->
+    <service
+      android:name="com.google.android.gms.metadata.ModuleDependencies"
+      android:enabled="false"
+      android:exported="false"
+      tools:ignore="MissingClass">
+      <intent-filter>
+        <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+      </intent-filter>
+      <meta-data android:name="photopicker_activity:0:required" android:value="" />
+    </service>
+
     <!-- Cast uses the default media receiver. Its notification opens this activity. -->
     <meta-data
       android:name="com.google.android.gms.cast.framework.OPTIONS_PROVIDER_CLASS_NAME"

@@ -4,7 +4,7 @@
   android:height="108dp"
   android:viewportWidth="100"
   android:viewportHeight="100">
-  <group android:pivotX="50" android:pivotY="50" android:scaleX="0.48" android:scaleY="0.48">
+  <group android:pivotX="50" android:pivotY="50" android:scaleX="0.46" android:scaleY="0.46">
     <path
       android:fillColor="#FFFFFF"
       android:fillType="evenOdd"
