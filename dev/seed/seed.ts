@@ -37,18 +37,16 @@ async function publish(server: Server, team: DemoTeam, talk: Talk): Promise<Star
     ...context,
   });
 
-  const ref = recordings(server.db).doc(upload.recordingId);
-  await waitFor(async () => (await ref.get()).data()?.insightsState !== 'pending', {
-    what: `the transcript of "${title}"`,
-    timeoutMs: 300_000,
-    everyMs: 250,
-  });
-  await ref.update({
-    createdAt: daysFromNow(1 - talk.dailyViews.length),
-    folderId: folder ? await aFolder(server, owner, { name: folder, ...context }) : null,
-  });
+  const folderId = folder ? await aFolder(server, owner, { name: folder, ...context }) : null;
+  const createdAt = daysFromNow(1 - talk.dailyViews.length);
+  await recordings(server.db).doc(upload.recordingId).update({ folderId, createdAt });
   await addAudience(server, team, upload.recordingId, talk);
   return upload;
+}
+
+async function isProcessed({ db }: Server, { recordingId }: StartedUpload): Promise<boolean> {
+  const recording = (await recordings(db).doc(recordingId).get()).data();
+  return recording?.insightsState !== 'pending' || recording.status === 'failed';
 }
 
 export function seedTeam(server: Server): Promise<DemoTeam> {
@@ -60,7 +58,10 @@ export async function seedDemo(server: Server, stop?: AbortSignal): Promise<Demo
   const demo: Demo = { ...(await seedTeam(server)), recordings: {} };
   for (const talk of TALKS) {
     if (stop?.aborted) break;
-    demo.recordings[talk.title] = await once(server, talk.title, () => publish(server, demo, talk));
+    const upload = await once(server, talk.title, () => publish(server, demo, talk));
+    const wait = { what: `the transcript of "${talk.title}"`, timeoutMs: 300_000 };
+    await waitFor(() => stop?.aborted || isProcessed(server, upload), wait);
+    demo.recordings[talk.title] = upload;
   }
   return demo;
 }
