@@ -14,8 +14,8 @@ import { RULES_FILE } from '../../../dev/paths';
 /** Each name is also that person's uid. `owner` owns the organization `acme` and all that is in it. */
 const PEOPLE = ['owner', 'teammate', 'stranger', 'removed', 'deleted', 'signedOut'] as const;
 
-export type Person = (typeof PEOPLE)[number];
-export type Attempt = (db: Firestore, me: Person) => Promise<unknown>;
+type Person = (typeof PEOPLE)[number];
+type Attempt = (db: Firestore, me: Person) => Promise<unknown>;
 
 export const NOBODY: Person[] = [];
 export const OWNER: Person[] = ['owner'];

@@ -36,14 +36,15 @@ async function mirror(db: Firestore, invitationId: string, inviteeId: string): P
     const earlier = (await transaction.get(itemRef)).data();
     if (!invitation || !invitee.exists) {
       transaction.delete(itemRef);
-    } else if (!earlier?.createdAt.isEqual(invitation.createdAt)) {
+    } else {
       transaction.set(itemRef, {
         kind: 'invitation',
         invitationId,
         orgName: invitation.orgName,
         actorId: invitation.inviterId,
         actorName: invitation.inviterName,
-        read: false,
+        // An invitation that is sent again is news again.
+        read: earlier?.createdAt.isEqual(invitation.createdAt) ? earlier.read : false,
         createdAt: invitation.createdAt,
         expiresAt: invitation.expiresAt,
       });

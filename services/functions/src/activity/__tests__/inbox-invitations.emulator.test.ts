@@ -50,3 +50,13 @@ test('a withdrawn invitation stays out of the inbox when its creation is deliver
 
   expect(await inboxItems(server, invitee)).toEqual([]);
 });
+
+test("an invitation's item follows its organization's name", async () => {
+  const invitee = await aUser(server);
+  const invitation = await anInvitation(invitee.email);
+  await followInvitation(server, await creationOf(invitation));
+
+  await followInvitation(server, await change(invitation, { orgName: 'Acme Labs' }));
+
+  expect(await inboxItems(server, invitee)).toMatchObject([{ orgName: 'Acme Labs' }]);
+});
