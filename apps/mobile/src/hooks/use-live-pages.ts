@@ -10,15 +10,18 @@ import { useRuntime } from './use-runtime';
 interface PagesOptions<Item> {
   key: CacheKey;
   live(backend: Backend, count: number): Live<Item[]>;
+  /** Whether the first page is kept on the phone, as it is by default. */
+  keepOffline?: boolean;
 }
 
 /**
- * A live list whose first page is kept on the phone. A longer list is a new listener that reads
- * from the top, so each doubles the last, which keeps the reads in proportion to the scrolling.
+ * A live list that grows at its end. A longer list is a new listener that reads from the top,
+ * so each doubles the last, which keeps the reads in proportion to the scrolling.
  */
 export function useLivePages<Item>({
   key,
   live,
+  keepOffline = true,
 }: PagesOptions<Item>): LiveResult<Item[]> & { isLoadingMore: boolean; loadMore(): void } {
   const { queries } = useRuntime();
   const keyHash = hashKey(key);
@@ -27,7 +30,7 @@ export function useLivePages<Item>({
   const result = useLive({
     key: [...key, count],
     live: (backend) => live(backend, count),
-    keepOffline: count === PAGE_SIZE,
+    keepOffline: keepOffline && count === PAGE_SIZE,
   });
 
   return {

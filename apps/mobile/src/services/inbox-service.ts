@@ -16,17 +16,16 @@ import {
 } from 'firebase/firestore';
 import { AppError } from '../utils/app-error';
 import type { Backend } from './backend';
-import { call } from './call';
 import { rethrow } from './firebase-errors';
 import { fromSnapshot, liveQuery, type Live } from './live';
 
 /** The badge counts no further, so that it reads few documents however much is unread. */
 const MOST_UNREAD_COUNTED = 10;
 
-export interface Moment {
+interface Moment {
   recording: Recording;
-  /** A time in the recording's current version. */
-  startMs: number;
+  /** A time in the recording's current version. News of the whole recording has none. */
+  startMs?: number;
 }
 
 function inboxOf({ db }: Backend, uid: string): CollectionReference {
@@ -63,6 +62,7 @@ export async function openItem(
   await updateDoc(itemRef, { read: true }).catch(rethrow);
   if (item.kind === 'invitation') return null;
   const recording = await readDocument<Recording>(doc(backend.db, 'recordings', item.recordingId));
+  if (item.kind === 'video') return { recording };
   return { recording, startMs: toVersionTime(recording.keptRanges, item.timestampMs) };
 }
 
@@ -70,12 +70,4 @@ async function readDocument<Document>(reference: DocumentReference): Promise<Doc
   const found = await getDoc(reference).catch(rethrow);
   if (!found.exists()) throw new AppError('notFound');
   return fromSnapshot<Document>(found);
-}
-
-export async function answerInvitation(
-  backend: Backend,
-  invitationId: string,
-  accept: boolean,
-): Promise<void> {
-  await call(backend, 'answerInvitation', { invitationId, accept });
 }

@@ -30,6 +30,8 @@ export function InboxScreen(): ReactNode {
   const inbox = useLivePages({
     key: ['inbox', uid],
     live: (backend, count) => liveInbox(backend, uid, count),
+    // A saved copy would still quote a team after the user is removed from it.
+    keepOffline: false,
   });
   const list = useRef<FlatList>(null);
   useScrollToTop(list);

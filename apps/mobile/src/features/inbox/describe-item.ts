@@ -11,7 +11,8 @@ interface Description {
 }
 
 export function describeItem(item: InboxItem): Description {
-  const name = item.actorName;
+  // An account can act through the API before it has a name.
+  const name = item.actorName || i18n.t('inbox.someone');
   if (item.kind === 'invitation') {
     const headline = i18n.t('inbox.headline.invitation', { name });
     return { headline, subject: item.orgName, quote: null };

@@ -6,7 +6,6 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { i18n } from '../../i18n';
-import { formatCount } from '../../i18n/format';
 import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -29,12 +28,15 @@ export function ViewsChart({ days }: { days: DayViews[] }): ReactNode {
             {t('stats.chartTitle', { days: days.length })}
           </Text>
           <Text variant="cardTitle" color="blue">
-            {t('stats.chartTotal', { count: total, total: formatCount(total) })}
+            {t('stats.viewCount', { count: total })}
           </Text>
         </View>
         {total > 0 && (
           <Text variant="caption" color="secondary">
-            {t('stats.bestDay', { day: formatDay(best.day), views: formatCount(best.views) })}
+            {t('stats.bestDay', {
+              day: formatDay(best.day),
+              views: t('stats.viewCount', { count: best.views }),
+            })}
           </Text>
         )}
       </View>
