@@ -80,6 +80,7 @@ runCommand(async () => {
   const stop = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop.abort());
   console.log('Starting the emulators…');
+  await (await context(devBundleOptions(FOLDERS.functions))).watch();
   const host = lan ? lanAddress() : LOOPBACK;
   const backend = await startBackend({ ...DEV_ADDRESSES, host }, FOLDERS);
   if (stop.signal.aborted) return backend.stop();
@@ -89,7 +90,6 @@ runCommand(async () => {
   const timeToStop = Promise.race([once(stop.signal, 'abort'), ...endings]);
 
   const server = localServer();
-  await (await context(devBundleOptions(FOLDERS.functions))).watch();
   await Promise.all([seedTeam(server), resumeLostTasks(server)]);
   console.log(welcome(backend));
   const seeding = addDemoVideos(server, stop.signal);
