@@ -21,6 +21,8 @@ export interface Spec extends TurboModule {
   track(recordingId: string): Promise<{ sentParts: number[]; isUnderway: boolean }>;
   /** Cancels what is underway, and forgets the shipment. */
   drop(recordingId: string): Promise<void>;
+  /** Replaces `to` with a range of `from`, and rejects unless all of it was written. */
+  copyRange(from: string, to: string, offset: number, bytes: number): Promise<void>;
   /** A request of this recording ended. */
   readonly onChange: CodegenTypes.EventEmitter<string>;
 }
