@@ -1,44 +1,62 @@
-import { AppRegistry, AppState, Platform } from 'react-native';
+import notifee from '@notifee/react-native';
+import { AppState, Platform } from 'react-native';
 import NativeCourier from '../../specs/NativeCourier';
-import NativeKeepAlive from '../../specs/NativeKeepAlive';
-import type { BackgroundTransfer, TransferProgress } from '../ports/background-transfer';
+import type { BackgroundTransfer, Courier, TransferProgress } from '../ports/background-transfer';
 import { createCourier } from './courier';
+import { keepRunningFor } from './keep-running';
 import { showUploadProgress } from './upload-notification';
+import { createUploadReminder } from './upload-reminder';
 
 /** Android drops the updates of a notification that changes more than a few times a second. */
 const MIN_UPDATE_GAP_MS = 1000;
+const QUEUE = Symbol('queue');
 
 export function createBackgroundTransfer(functionsUrl: string): BackgroundTransfer {
+  const remind = createUploadReminder();
   let progress: TransferProgress | null = null;
+  let shipmentCount = 0;
   let nextUpdateAt = 0;
   let notifying = Promise.resolve();
-  const taskEndings: (() => void)[] = [];
+
+  function notify(): Promise<void> {
+    if (Platform.OS === 'android') return showUploadProgress(progress);
+    const hasUnsentBytes = progress !== null && progress.sentBytes < progress.totalBytes;
+    return remind(AppState.currentState === 'background' && hasUnsentBytes && shipmentCount === 0);
+  }
 
   function update(): void {
     nextUpdateAt = progress ? Date.now() + MIN_UPDATE_GAP_MS : 0;
-    NativeKeepAlive.keepRunning(progress !== null);
-    if (!progress) taskEndings.splice(0).forEach((end) => end());
-    if (Platform.OS === 'android') {
-      // One at a time, or a slow update would bring back a notification that was removed.
-      notifying = notifying.then(() => showUploadProgress(progress)).catch(console.warn);
-    }
+    keepRunningFor(QUEUE, progress !== null);
+    // One at a time, or a slow update would bring back a notification that was removed.
+    notifying = notifying.then(notify).catch(console.warn);
   }
 
-  // UploadService.kt starts this task. It only stays open, which keeps Android's timers running.
-  AppRegistry.registerHeadlessTask('uploads', () => async () => {
-    if (progress) await new Promise<void>((end) => taskEndings.push(end));
-  });
+  function counted({ carry, cancel }: Courier): Courier {
+    return {
+      cancel,
+      async carry(shipment, onPartSent) {
+        shipmentCount += 1;
+        update();
+        await carry(shipment, onPartSent);
+        shipmentCount -= 1;
+        update();
+      },
+    };
+  }
 
   // Both systems take background time away in the end, and grant it anew to an app on screen.
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active' && progress) update();
+  AppState.addEventListener('change', () => {
+    if (progress) update();
   });
+
+  // This shows no prompt. Until the Inbox asks in full, notices go quietly to Notification Center.
+  if (Platform.OS === 'ios') notifee.requestPermission({ provisional: true }).catch(console.warn);
 
   return {
     report(latest) {
       progress = latest;
-      if (!progress || Date.now() >= nextUpdateAt) update();
+      if (!progress || Platform.OS === 'ios' || Date.now() >= nextUpdateAt) update();
     },
-    courier: NativeCourier ? createCourier(NativeCourier, functionsUrl) : null,
+    courier: NativeCourier ? counted(createCourier(NativeCourier, functionsUrl)) : null,
   };
 }

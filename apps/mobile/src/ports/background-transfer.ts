@@ -38,8 +38,8 @@ export interface Courier {
 export interface BackgroundTransfer {
   /**
    * Tell it each change while the queue has work, from a take's Start on, and null when it has
-   * none. It shows the progress and keeps JavaScript running off screen: on Android under a
-   * foreground service, on iOS for the half minute that the system grants.
+   * none. It keeps JavaScript running off screen: on Android under a foreground service that shows
+   * the progress, on iOS for the half minute that the system grants.
    */
   report(progress: TransferProgress | null): void;
 
