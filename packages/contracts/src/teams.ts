@@ -72,7 +72,8 @@ export interface TeamsApi {
   createSpace(request: { orgId: string; name: string }): { spaceId: string };
   renameSpace(request: { spaceId: string; name: string }): void;
   deleteSpace(request: { spaceId: string }): void;
-  inviteMembers(request: { orgId: string; emails: string[] }): void;
+  /** Gives the addresses that the mail server turned down. All others are invited. */
+  inviteMembers(request: { orgId: string; emails: string[] }): { undeliverable: string[] };
   withdrawInvitation(request: { invitationId: string }): void;
   answerInvitation(request: { invitationId: string; accept: boolean }): void;
   /** How many would go back to My Caps if that organization, space or member went. */

@@ -1,4 +1,4 @@
-import type { Invitation } from '@showfinch/contracts';
+import type { Invitation, ResponseOf } from '@showfinch/contracts';
 import { collection, query, where, type QueryConstraint } from 'firebase/firestore';
 import type { Backend } from './backend';
 import { call } from './call';
@@ -19,7 +19,11 @@ export function liveInvitationsFrom(backend: Backend, orgId: string): Live<Invit
   return livePending(backend, where('orgId', '==', orgId));
 }
 
-export function inviteMembers(backend: Backend, orgId: string, emails: string[]): Promise<void> {
+export function inviteMembers(
+  backend: Backend,
+  orgId: string,
+  emails: string[],
+): Promise<ResponseOf<'inviteMembers'>> {
   return call(backend, 'inviteMembers', { orgId, emails });
 }
 

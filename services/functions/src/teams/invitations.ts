@@ -1,4 +1,9 @@
-import { INVITATION_LIFETIME_DAYS, type Invitation, type RequestOf } from '@showfinch/contracts';
+import {
+  INVITATION_LIFETIME_DAYS,
+  type Invitation,
+  type RequestOf,
+  type ResponseOf,
+} from '@showfinch/contracts';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { Caller } from '../core/caller';
 import { invitations, memberships, organizations, type Doc } from '../core/collections';
@@ -29,39 +34,45 @@ export async function hasPendingInvitation(db: Firestore, email: string): Promis
 
 /** Passes over members. Inviting an address again renews its invitation and mails it again. */
 export async function inviteMembers(
-  { db, mailer }: Server,
+  server: Server,
   caller: Caller,
   { orgId, emails }: RequestOf<'inviteMembers'>,
-): Promise<void> {
+): Promise<ResponseOf<'inviteMembers'>> {
+  const { db } = server;
   await requireOwner(db, orgId, caller.uid);
-  const organization = (await organizations(db).doc(orgId).get()).data();
-  if (!organization) throw new Refusal('notFound');
+  const orgName = (await organizations(db).doc(orgId).get()).data()?.name;
+  if (!orgName) throw new Refusal('notFound');
   const invitees = await withoutMembers(db, orgId, emails);
   await spend(db, INVITATIONS, caller.uid, invitees.length);
 
-  const invite = async (email: string): Promise<void> => {
-    const invitation: Doc<Invitation> = {
-      orgId,
-      orgName: organization.name,
-      email,
-      inviterId: caller.uid,
-      inviterName: caller.displayName || caller.email,
-      createdAt: Timestamp.now(),
-      expiresAt: Timestamp.fromMillis(Date.now() + INVITATION_LIFETIME_DAYS * DAY_SECONDS * 1000),
-    };
-    await mailer.send(invitationMail(invitation));
-    await invitations(db)
-      .doc(sha256(`${orgId}:${email}`))
-      .set(invitation);
-  };
+  const inviter = { inviterId: caller.uid, inviterName: caller.displayName || caller.email };
+  const undeliverable: string[] = [];
   // One at a time, since mail servers turn away a burst of connections.
-  for (const [sent, email] of invitees.entries()) {
-    await invite(email).catch(async (error: unknown) => {
-      const unsent = invitees.length - sent;
-      await spend(db, INVITATIONS, caller.uid, -unsent);
-      throw error;
-    });
+  for (const [tried, email] of invitees.entries()) {
+    try {
+      await invite(server, { orgId, orgName, email, ...inviter });
+    } catch (error) {
+      if (!(error instanceof Refusal && error.details.code === 'invalidEmail')) {
+        const unsent = invitees.length - tried;
+        await spend(db, INVITATIONS, caller.uid, -unsent);
+        throw error;
+      }
+      undeliverable.push(email);
+    }
   }
+  return { undeliverable };
+}
+
+async function invite(
+  { db, mailer }: Server,
+  invitation: Omit<Invitation, 'id' | 'createdAt' | 'expiresAt'>,
+): Promise<void> {
+  await mailer.send(invitationMail(invitation));
+  const ref = invitations(db).doc(sha256(`${invitation.orgId}:${invitation.email}`));
+  const expiresAt = Timestamp.fromMillis(
+    Date.now() + INVITATION_LIFETIME_DAYS * DAY_SECONDS * 1000,
+  );
+  await ref.set({ ...invitation, createdAt: Timestamp.now(), expiresAt });
 }
 
 async function withoutMembers(db: Firestore, orgId: string, emails: string[]): Promise<string[]> {

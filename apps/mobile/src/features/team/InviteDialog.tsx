@@ -15,12 +15,15 @@ import { readAddresses, type PastedAddresses } from './pasted-addresses';
 
 export function InviteDialog({ orgId, onClose }: { orgId: string; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { text: '' } });
+  const { control, handleSubmit, formState, setValue } = useForm({ defaultValues: { text: '' } });
   const addresses = readAddresses(useWatch({ control, name: 'text' }));
-  const problem = problemWith(addresses);
   const invite = useAction((backend) => inviteMembers(backend, orgId, addresses.emails), {
-    onSuccess: onClose,
+    onSuccess({ undeliverable }) {
+      if (undeliverable.length === 0) onClose();
+      else setValue('text', undeliverable.join(', '));
+    },
   });
+  const problem = problemWith(addresses, invite.data?.undeliverable ?? []);
 
   return (
     <Dialog
@@ -58,7 +61,12 @@ export function InviteDialog({ orgId, onClose }: { orgId: string; onClose(): voi
   );
 }
 
-function problemWith({ emails, mistyped }: PastedAddresses): string | null {
+function problemWith(
+  { emails, mistyped }: PastedAddresses,
+  undeliverable: string[],
+): string | null {
+  const unknown = emails.filter((email) => undeliverable.includes(email));
+  if (unknown.length > 0) return i18n.t('team.invite.undeliverable', { list: unknown.join(', ') });
   if (mistyped.length > 0) {
     return i18n.t('team.invite.mistyped', { count: mistyped.length, list: mistyped.join(', ') });
   }

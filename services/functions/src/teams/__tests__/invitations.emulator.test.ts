@@ -7,6 +7,7 @@ import { callOn, isolatedServer } from '../../../../../dev/testing/server';
 import { aUser, uniqueEmail } from '../../../../../dev/testing/users';
 import { invitations } from '../../core/collections';
 import { spend } from '../../core/rate-limit';
+import { Refusal } from '../../core/refusal';
 import { INVITATIONS } from '../invitations';
 import { membershipOf } from '../membership';
 
@@ -109,6 +110,14 @@ test('a member may not withdraw an invitation', async () => {
 
 test('one mistyped address refuses the whole list', async () => {
   expect(await refusalOf(invite([guest.email, 'sam@']))).toBe('invalidEmail');
+});
+
+test('a mailbox that does not exist is reported, and the others are invited', async () => {
+  const unknown = uniqueEmail();
+  jest.spyOn(server.mailer, 'send').mockRejectedValueOnce(new Refusal('invalidEmail'));
+
+  expect(await invite([unknown, guest.email])).toEqual({ undeliverable: [unknown] });
+  expect((await pending()).map((invitation) => invitation.get('email'))).toEqual([guest.email]);
 });
 
 test('too long a list is refused by name', async () => {
