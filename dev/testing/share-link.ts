@@ -63,19 +63,27 @@ export function shownBy(page: Page): Promise<Shown> {
   return waitFor(look, { what: `a share page at ${page.url()}` });
 }
 
-export function playVideo(page: Page): Promise<LinkVisit['media']> {
-  return page.locator(SIGNS.video).evaluate(async (video: HTMLVideoElement) => {
-    await video.play();
-    await new Promise((resolve) => video.addEventListener('timeupdate', resolve));
-    const { currentSrc, videoWidth, videoHeight, duration } = video;
-    return { url: currentSrc, width: videoWidth, height: videoHeight, durationSeconds: duration };
-  });
+// No function sent to the page is async: React Native's Babel would make it call helpers left here.
+
+export async function playVideo(page: Page): Promise<LinkVisit['media']> {
+  const video = page.locator(SIGNS.video);
+  await video.evaluate((element: HTMLVideoElement) => element.play());
+  await waitFor(() => video.evaluate((element: HTMLVideoElement) => element.played.length));
+  return video.evaluate((element: HTMLVideoElement) => ({
+    url: element.currentSrc,
+    width: element.videoWidth,
+    height: element.videoHeight,
+    durationSeconds: element.duration,
+  }));
 }
 
-function loadPhoto(page: Page): Promise<LinkVisit['media']> {
-  return page.locator(SIGNS.photo).evaluate(async (photo: HTMLImageElement) => {
-    await photo.decode();
-    const { src, naturalWidth, naturalHeight } = photo;
-    return { url: src, width: naturalWidth, height: naturalHeight, durationSeconds: 0 };
-  });
+async function loadPhoto(page: Page): Promise<LinkVisit['media']> {
+  const photo = page.locator(SIGNS.photo);
+  await photo.evaluate((element: HTMLImageElement) => element.decode());
+  return photo.evaluate((element: HTMLImageElement) => ({
+    url: element.src,
+    width: element.naturalWidth,
+    height: element.naturalHeight,
+    durationSeconds: 0,
+  }));
 }
