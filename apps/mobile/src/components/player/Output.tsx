@@ -8,7 +8,7 @@ interface Props<Extra> {
   playback: Playback;
   /** The video view or the Cast receiver. */
   on: ComponentType<OutputProps & Extra>;
-  extra: Extra;
+  extra: NoInfer<Extra>;
 }
 
 /** Ties a playback to the place where it plays. It starts at the playhead when it is mounted. */

@@ -25,6 +25,7 @@ interface DetailsProps {
 
 export function Details({ own, opening, playback, onShowComments }: DetailsProps): ReactNode {
   const { recording } = own;
+  const playingVersion = opening.opened?.playbackUrl ? opening.opened.version : undefined;
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={[useContentStyle(), tw`gap-3 pt-4`]}>
@@ -38,7 +39,13 @@ export function Details({ own, opening, playback, onShowComments }: DetailsProps
       <LinkCard url={own.shareUrl} title={own.title}>
         {own.status !== 'ready' && <UploadState own={own} />}
       </LinkCard>
-      {recording && <ManageRows recording={recording} onShowComments={onShowComments} />}
+      {recording && (
+        <ManageRows
+          recording={recording}
+          playingVersion={playingVersion}
+          onShowComments={onShowComments}
+        />
+      )}
       <PassOnRows opening={opening} playback={playback} />
       <DeleteRow own={own} />
     </ScrollView>

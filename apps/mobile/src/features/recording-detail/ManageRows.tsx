@@ -15,11 +15,17 @@ import { useSpaceName } from '../../hooks/use-teams';
 
 interface ManageRowsProps {
   recording: Recording;
+  /** The version in the player, which is the one that the editor would open. */
+  playingVersion: number | undefined;
   onShowComments(): void;
 }
 
-export function ManageRows({ recording, onShowComments }: ManageRowsProps): ReactNode {
-  const { id: recordingId, kind, status, editState, visibility, hasPassword } = recording;
+export function ManageRows({
+  recording,
+  playingVersion,
+  onShowComments,
+}: ManageRowsProps): ReactNode {
+  const { id: recordingId, kind, version, editState, visibility, hasPassword } = recording;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const folder = useFolders(recording).data?.find(({ id }) => id === recording.folderId);
@@ -36,7 +42,7 @@ export function ManageRows({ recording, onShowComments }: ManageRowsProps): Reac
           icon={Scissors}
           title={t('detail.edit')}
           subtitle={t('detail.editText')}
-          disabled={status !== 'ready' || editState === 'queued'}
+          disabled={version !== playingVersion || editState === 'queued'}
           onPress={() => navigation.navigate('Editor', { recordingId })}
         />
       )}
