@@ -13,9 +13,11 @@ interface CommentsPanelProps {
   opened: OpenedRecording;
   playback: Playback;
   discussion: Discussion;
+  onDraftChange(hasDraft: boolean): void;
 }
 
-export function CommentsPanel({ opened, playback, discussion }: CommentsPanelProps): ReactNode {
+export function CommentsPanel(props: CommentsPanelProps): ReactNode {
+  const { opened, playback, discussion, onDraftChange } = props;
   const { t } = useTranslation();
   const [replyTo, setReplyTo] = useState<Comment | null>(null);
   const [toDelete, setToDelete] = useState<Comment | null>(null);
@@ -36,6 +38,7 @@ export function CommentsPanel({ opened, playback, discussion }: CommentsPanelPro
         reactions={discussion.reactions}
         replyTo={replyTo}
         onCancelReply={() => setReplyTo(null)}
+        onDraftChange={onDraftChange}
         onSent={(commentId) => {
           setReplyTo(null);
           setSentId(commentId);

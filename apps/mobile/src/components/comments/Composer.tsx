@@ -25,7 +25,6 @@ import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppError } from '../../utils/app-error';
 import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
-import { LeaveGuard } from '../LeaveGuard';
 import { Text } from '../Text';
 import { EmojiBar } from './EmojiBar';
 
@@ -35,12 +34,13 @@ interface ComposerProps {
   reactions: Reaction[];
   replyTo: Comment | null;
   onCancelReply(): void;
+  onDraftChange(hasDraft: boolean): void;
   onSent(commentId: string): void;
 }
 
 /** The field for a comment or a reply. The emoji bar stands beside it until there is one. */
 export function Composer(props: ComposerProps): ReactNode {
-  const { opened, playback, reactions, replyTo, onCancelReply, onSent } = props;
+  const { opened, playback, reactions, replyTo, onCancelReply, onDraftChange, onSent } = props;
   const { recordingId, keptRanges, kind } = opened;
   const { t } = useTranslation();
   const user = useUser();
@@ -71,6 +71,12 @@ export function Composer(props: ComposerProps): ReactNode {
   useEffect(() => {
     if (replyTo) input.current?.focus();
   }, [replyTo]);
+
+  const hasDraft = body !== '';
+  useEffect(() => {
+    onDraftChange(hasDraft);
+    return () => onDraftChange(false);
+  }, [hasDraft, onDraftChange]);
 
   function currentMoment(): number {
     return Math.round(toMasterTime(keptRanges, playback.getState().positionMs));
@@ -131,19 +137,13 @@ export function Composer(props: ComposerProps): ReactNode {
             color="white"
             ground="blue"
             label={t('comments.send')}
-            disabled={body === '' || send.isPending}
+            disabled={!hasDraft || send.isPending}
             onPress={send.mutate}
           />
         ) : (
           <EmojiBar recordingId={recordingId} reactions={reactions} currentMoment={currentMoment} />
         )}
       </View>
-      <LeaveGuard
-        when={body !== ''}
-        title={t('comments.discardTitle')}
-        text={t('comments.discardText')}
-        leaveLabel={t('comments.discard')}
-      />
     </View>
   );
 }

@@ -11,8 +11,8 @@ import { View } from 'react-native';
 import { useCaptionsSetting } from '../../hooks/use-captions-setting';
 import { useCastDevice } from '../../hooks/use-cast-device';
 import type { Playback } from '../../stores/playback-store';
+import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
-import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -71,6 +71,7 @@ export function Controls(props: ControlsProps): ReactNode {
 
 function SkipButton({ playback, direction }: { playback: Playback; direction: 1 | -1 }): ReactNode {
   const { t } = useTranslation();
+  const Arrow = direction > 0 ? RotateCw : RotateCcw;
   return (
     <Touchable
       aria-label={t(direction > 0 ? 'player.skipForward' : 'player.skipBack', {
@@ -81,7 +82,7 @@ function SkipButton({ playback, direction }: { playback: Playback; direction: 1 
       }
       style={tw`items-center justify-center`}
     >
-      <Icon icon={direction > 0 ? RotateCw : RotateCcw} color="white" size={32} />
+      <Arrow size={36} strokeWidth={1.2} color={colors.white} />
       <Text
         variant="small"
         color="white"

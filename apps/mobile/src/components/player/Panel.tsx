@@ -1,5 +1,4 @@
 import type { OpenedRecording } from '@showfinch/contracts';
-import CaptionsOff from 'lucide-react-native/icons/captions-off';
 import Link from 'lucide-react-native/icons/link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
@@ -24,35 +23,34 @@ export interface PanelProps {
   playback: Playback;
   discussion: Discussion;
   firstTab: PanelTab;
+  onDraftChange(hasDraft: boolean): void;
   /** Gives the owner's own tab. */
   renderDetails?(showComments: () => void): ReactNode;
 }
 
-export function Panel({
-  opened,
-  playback,
-  discussion,
-  firstTab,
-  renderDetails,
-}: PanelProps): ReactNode {
+export function Panel({ firstTab, renderDetails, ...props }: PanelProps): ReactNode {
+  const { opened, playback } = props;
+  const { t } = useTranslation();
   const [chosen, setChosen] = useState(firstTab);
   const isKeyboardShown = useIsKeyboardShown();
   const tabs: PanelTab[] = renderDetails ? ['details', ...tabsOf(opened)] : tabsOf(opened);
   const active = tabs.includes(chosen) ? chosen : tabs[0];
   const insightTab = INSIGHT_TABS.find((tab) => tab === active);
+  const lacksTranscript = opened?.status === 'ready' && opened.insightsState === 'failed';
+  const note = lacksTranscript ? t('player.transcriptUnavailable') : undefined;
 
   return (
     <>
-      {!isKeyboardShown && active && <PanelTabs tabs={tabs} active={active} onChange={setChosen} />}
+      {!isKeyboardShown && (
+        <PanelTabs tabs={tabs} active={active} note={note} onChange={setChosen} />
+      )}
       {!isKeyboardShown && <Notices opened={opened} />}
       {/* These two stay mounted, so that a download or a draft outlasts a look at another tab. */}
       <View style={active === 'details' ? tw`flex-1` : tw`hidden`}>
         {renderDetails?.(() => setChosen('comments'))}
       </View>
       <View style={active === 'comments' ? tw`flex-1` : tw`hidden`}>
-        {opened && tabs.includes('comments') && (
-          <CommentsPanel opened={opened} playback={playback} discussion={discussion} />
-        )}
+        {opened && tabs.includes('comments') && <CommentsPanel {...props} opened={opened} />}
       </View>
       {opened && insightTab && (
         <View style={tw`flex-1 pt-2`}>
@@ -88,11 +86,6 @@ function Notices({ opened }: Pick<PanelProps, 'opened'>): ReactNode {
       {opened?.partial && (
         <View style={tw`px-5 pt-3`}>
           <Banner icon={TriangleAlert} tone="amber" text={t('player.partial')} />
-        </View>
-      )}
-      {opened?.status === 'ready' && opened.insightsState === 'failed' && (
-        <View style={tw`px-5 pt-3`}>
-          <Banner icon={CaptionsOff} tone="purple" text={t('player.transcriptUnavailable')} />
         </View>
       )}
     </>

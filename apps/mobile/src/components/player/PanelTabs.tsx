@@ -9,13 +9,16 @@ export type PanelTab = 'details' | 'comments' | 'summary' | 'chapters' | 'transc
 
 interface PanelTabsProps {
   tabs: PanelTab[];
-  active: PanelTab;
+  active: PanelTab | undefined;
+  /** Stands in place of tabs that are hidden. */
+  note?: string;
   onChange(tab: PanelTab): void;
 }
 
 /** Up to five tabs, more than `Segments` fits on a phone. They scroll where they don't fit. */
-export function PanelTabs({ tabs, active, onChange }: PanelTabsProps): ReactNode {
+export function PanelTabs({ tabs, active, note, onChange }: PanelTabsProps): ReactNode {
   const { t } = useTranslation();
+  if (tabs.length === 0 && !note) return null;
   return (
     <View style={tw`border-b border-line`}>
       <ScrollView
@@ -40,6 +43,11 @@ export function PanelTabs({ tabs, active, onChange }: PanelTabsProps): ReactNode
             </View>
           </Touchable>
         ))}
+        {note !== undefined && (
+          <Text variant="caption" color="muted" style={tw`grow px-1 py-3.5 text-center`}>
+            {note}
+          </Text>
+        )}
       </ScrollView>
     </View>
   );

@@ -29,6 +29,7 @@ export function Scrubber({ playback, children }: ScrubberProps): ReactNode {
   const drag = useMemo(() => {
     const timeAt = (x: number): number => clamp(x / width, 0, 1) * durationMs;
     return Gesture.Pan()
+      .withTestId('scrub')
       .runOnJS(true)
       .minDistance(0)
       .onBegin(({ x }) => setDraggedMs(timeAt(x)))

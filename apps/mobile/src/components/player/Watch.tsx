@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import type { Opening } from '../../hooks/use-opened-recording';
 import { useWindowShape } from '../../hooks/use-window-shape';
 import type { Playback } from '../../stores/playback-store';
 import { tw } from '../../theme/tw';
 import { useDiscussion } from '../comments/use-discussion';
+import { LeaveGuard } from '../LeaveGuard';
 import { PageGradient } from '../PageGradient';
 import { Screen } from '../Screen';
 import { CastButton } from './CastButton';
@@ -35,6 +37,8 @@ interface WatchProps extends Pick<PanelProps, 'renderDetails' | 'firstTab'> {
  */
 export function Watch({ facts, opening, playback, action, ...panel }: WatchProps): ReactNode {
   const { opened } = opening;
+  const { t } = useTranslation();
+  const [hasDraft, setHasDraft] = useState(false);
   const { isWide } = useWindowShape();
   const discussion = useDiscussion(opened);
   const fullScreen = useFullScreen(playback);
@@ -102,9 +106,22 @@ export function Watch({ facts, opening, playback, action, ...panel }: WatchProps
           ]}
         >
           <PageGradient />
-          <Panel {...panel} opened={opened} playback={playback} discussion={discussion} />
+          <Panel
+            {...panel}
+            opened={opened}
+            playback={playback}
+            discussion={discussion}
+            onDraftChange={setHasDraft}
+          />
         </View>
       </View>
+      {/* It stands outside the panel, since a dialog in a hidden tab would be hidden too. */}
+      <LeaveGuard
+        when={hasDraft && !fullScreen.isOn}
+        title={t('comments.discardTitle')}
+        text={t('comments.discardText')}
+        leaveLabel={t('comments.discard')}
+      />
     </Screen>
   );
 }

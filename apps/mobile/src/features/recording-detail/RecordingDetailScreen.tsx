@@ -21,8 +21,7 @@ export function RecordingDetailScreen({
   const { recordingId } = route.params;
   const { t } = useTranslation();
   const take = useQueuedTake(recordingId);
-  // The rules refuse, for good, a listener on a recording that the server has not made yet.
-  const live = useRecording(recordingId, take?.shareSlug !== null);
+  const live = useRecording(recordingId);
   const own = ownRecordingOf(live.data ?? undefined, take, useUser().displayName);
   const opening = useOpenedRecording(own?.shareSlug ?? null);
   const playback = usePlayback(opening);
