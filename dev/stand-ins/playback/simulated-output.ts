@@ -14,7 +14,7 @@ export interface SimulatedOutput<Props> {
   View: ComponentType<Props>;
   /** What the view that was mounted last is doing, or null without one. */
   current(): OutputState<Props> | null;
-  /** Plays on to a moment. That reads the file again, and fails if its URL no longer works. */
+  /** Plays on to a moment. Then it reads the file again, and fails if its URL no longer works. */
   playTo(positionMs: number): Promise<void>;
 }
 
@@ -79,6 +79,7 @@ export function createSimulatedOutput<Props extends OutputProps>(): SimulatedOut
       const playing = [...mounted].at(-1);
       if (!playing) throw new Error('No video is on screen');
       playing.positionMs = positionMs;
+      playing.props.events.onProgress(positionMs);
       await read(playing);
     },
   };

@@ -1,0 +1,84 @@
+import { recordings } from '@showfinch/functions/src/core/collections';
+import { aPhoneAt, aPhoneWatching, detailLink } from '../../../../../../dev/testing/app/watching';
+import { localServer } from '../../../../../../dev/testing/server';
+import { aTeamVideo } from '../../../../../../dev/testing/team-video';
+
+const { db } = localServer();
+
+async function anOwnerAtDetail(fields = {}) {
+  const { owner, recording } = await aTeamVideo(fields);
+  const phone = await aPhoneWatching(detailLink(recording.id), owner);
+  return { phone, recording, document: recordings(db).doc(recording.id) };
+}
+
+test('Copy link copies the link', async () => {
+  const { phone, recording } = await anOwnerAtDetail();
+
+  await phone.tap('Copy link');
+
+  expect(phone.ports.clipboard.text).toBe(recording.shareUrl);
+});
+
+test('Share hands the link to the share sheet', async () => {
+  const { phone, recording } = await anOwnerAtDetail();
+
+  await phone.tap('Share');
+
+  expect(phone.ports.shareSheet.offered).toEqual([
+    { url: recording.shareUrl, title: recording.title },
+  ]);
+});
+
+test('a new title is saved and shown', async () => {
+  const { phone, document } = await anOwnerAtDetail();
+
+  await phone.tap('Rename');
+  await phone.type('Title', ' Launch plan ');
+  await phone.tap('Save');
+
+  await phone.seeNo('Title');
+  await phone.see('Launch plan');
+  expect((await document.get()).get('title')).toBe('Launch plan');
+});
+
+test('the video pauses when another screen covers it', async () => {
+  const { phone } = await anOwnerAtDetail();
+  await phone.tap('Play');
+
+  await phone.tap('Move to folder');
+
+  expect(phone.ports.video.current()?.isPaused).toBe(true);
+});
+
+test('the editor stays shut while an edit is being saved', async () => {
+  const { phone } = await anOwnerAtDetail({ editState: 'queued' });
+
+  await phone.see(/^Saving your edit/);
+  expect(phone.view.getByRole('button', { name: 'Edit' })).toBeDisabled();
+});
+
+test('the owner is told when an edit fails', async () => {
+  const { phone, document } = await anOwnerAtDetail({ editState: 'queued' });
+
+  await document.update({ editState: 'failed' });
+
+  expect(await phone.see(/^Your last edit couldn’t be saved/)).toBeOnTheScreen();
+});
+
+test('Delete removes the recording and returns to the Library', async () => {
+  const { phone, document } = await anOwnerAtDetail();
+
+  await phone.tap('Delete');
+  await phone.tap('Delete recording');
+
+  await phone.see('No recordings yet');
+  expect((await document.get()).exists).toBe(false);
+});
+
+test('a recording that no longer exists says so', async () => {
+  const { owner } = await aTeamVideo();
+
+  const phone = await aPhoneAt(detailLink('nosuchrecording00000'), owner);
+
+  expect(await phone.see('This recording was deleted')).toBeOnTheScreen();
+});
