@@ -55,6 +55,7 @@ export const scenes: Scenes = {
 
     await stage.goOffline();
     await stage.tap('Send');
+    await stage.see(/can’t reach its server/);
     await stage.shoot('player-offline');
     await stage.tap('Play on a TV');
     await stage.shoot('player-no-devices');

@@ -95,13 +95,13 @@ export function createPlayback(reopen: () => Promise<Media | undefined>): Playba
 
   const events: OutputEvents = {
     onProgress(reportedMs) {
-      const { positionMs, durationMs, isPaused, hasStarted } = getState();
+      const { positionMs, durationMs, isPaused, isBuffering, hasStarted } = getState();
       const isSettling = Date.now() - soughtAt < SEEK_SETTLES_MS;
       if (isSettling && Math.abs(reportedMs - positionMs) > NEAR_MS) return;
       soughtAt = 0;
       setState({
         positionMs: clamp(Math.round(reportedMs), 0, durationMs),
-        hasStarted: hasStarted || !isPaused,
+        hasStarted: hasStarted || !(isPaused || isBuffering),
       });
     },
     onBuffering(isBuffering) {

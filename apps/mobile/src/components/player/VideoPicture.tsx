@@ -37,19 +37,25 @@ export function VideoPicture({ opened, playback, isUnderControls }: VideoPicture
   if (device && isFocused) {
     return (
       <>
-        <Output
-          key="tv"
-          playback={playback}
-          on={cast.Receiver}
-          extra={{ title, captionsUrl, showsCaptions }}
-        />
+        <Output key="tv" playback={playback}>
+          {(output) => (
+            <cast.Receiver
+              {...output}
+              title={title}
+              captionsUrl={captionsUrl}
+              showsCaptions={showsCaptions}
+            />
+          )}
+        </Output>
         <StageNotice icon={Tv} title={t('player.cast.playingOn', { name: device.name })} />
       </>
     );
   }
   return (
     <>
-      <Output key="phone" playback={playback} on={video.View} extra={{}} />
+      <Output key="phone" playback={playback}>
+        {(output) => <video.View {...output} />}
+      </Output>
       {isUntouched && thumbnailUrl !== null && (
         <Image source={{ uri: thumbnailUrl }} resizeMode="contain" style={tw`absolute inset-0`} />
       )}

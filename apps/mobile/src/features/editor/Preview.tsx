@@ -16,7 +16,7 @@ export function Preview({ editing: { playback, state } }: { editing: Editing }):
   return (
     <View style={tw`flex-1 gap-2`}>
       <View style={tw`flex-1`}>
-        <Output playback={playback} on={video.View} extra={{ isForEditing: true }} />
+        <Output playback={playback}>{(output) => <video.View {...output} isForEditing />}</Output>
         <PlaybackTrouble playback={playback} />
       </View>
       <View style={tw`flex-row pl-3`}>

@@ -50,6 +50,15 @@ test('a late report of the old position does not undo a seek', () => {
   expect(playback.getState().positionMs).toBe(42_000);
 });
 
+test('a video that is still loading has not started', () => {
+  const playback = aPlayback();
+  playback.play();
+
+  playback.events.onProgress(42_000);
+
+  expect(playback.getState().hasStarted).toBe(false);
+});
+
 test('Play after the end starts over', () => {
   const playback = aPlayback();
   playback.events.onEnd();
