@@ -72,7 +72,11 @@ function createQueryClient(): QueryClient {
   // A refusal would only be repeated, and a lost connection is retried when it returns.
   const retry = (failures: number, error: Error): boolean =>
     failures < 2 && errorCodeOf(error) === 'unknown';
-  return new QueryClient({ defaultOptions: { queries: { retry }, mutations: { gcTime: 0 } } });
+  // The network port says when the phone is offline, and a change then fails rather than waits.
+  const networkMode = 'always';
+  return new QueryClient({
+    defaultOptions: { queries: { retry, networkMode }, mutations: { gcTime: 0, networkMode } },
+  });
 }
 
 function retryFailedQueries(queries: QueryClient): Promise<void> {
