@@ -1,9 +1,11 @@
-import type { OpenedRecording, Recording } from '@showfinch/contracts';
+import { isRefusalCode, type OpenedRecording, type Recording } from '@showfinch/contracts';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { openRecording } from '../services/recordings-service';
+import { errorCodeOf } from '../utils/app-error';
 import { useRecording } from './use-recording';
 import { useRuntime } from './use-runtime';
+import { useTeams } from './use-teams';
 
 const UNFINISHED_POLL_MS = 5000;
 const FINISHED_POLL_MS = 60_000;
@@ -31,7 +33,7 @@ export function useOpenedRecording(shareSlug: string | null, password?: string):
   const { data, error, refetch } = useQuery({
     queryKey: ['opened', shareSlug, password],
     queryFn: shareSlug ? () => openRecording(backend, shareSlug, password) : skipToken,
-    refetchInterval: ({ state }) => (state.error ? false : pollInterval(state.data)),
+    refetchInterval: ({ state }) => pollInterval(state.data, state.error),
     // Its URLs run out, so it is of no use to the next visit.
     gcTime: 0,
   });
@@ -39,7 +41,10 @@ export function useOpenedRecording(shareSlug: string | null, password?: string):
   const mayListen = data !== undefined && data.role !== 'guest';
   const live = useRecording(data?.recordingId ?? '', mayListen);
   const recording = mayListen ? live.data : undefined;
-  const isWithdrawn = recording === null || live.error?.code === 'notAllowed';
+  const teams = useTeams().data;
+  const hasLeft =
+    data?.role === 'member' && recording && teams?.every(({ id }) => id !== recording.orgId);
+  const isWithdrawn = hasLeft || recording === null || live.error?.code === 'notAllowed';
   const news = recording && data ? newsIn(recording, data) : '';
   useEffect(() => {
     if (news || isWithdrawn) void refetch();
@@ -61,9 +66,12 @@ function newsIn(recording: Recording, opened: OpenedRecording): string {
     .join();
 }
 
-/** A guest can't listen to the recording, and so has to keep asking. */
-function pollInterval(opened: OpenedRecording | undefined): number | false {
-  if (opened?.role !== 'guest') return false;
+function pollInterval(opened: OpenedRecording | undefined, error: Error | null): number | false {
+  if (!opened) return false;
+  // A refusal would only be repeated, but news that failed to arrive must not be missed.
+  if (error) return !isRefusalCode(errorCodeOf(error)) && UNFINISHED_POLL_MS;
+  // A guest can't listen to the recording, and so has to keep asking.
+  if (opened.role !== 'guest') return false;
   const isFinished = opened.status === 'failed' || opened.insightsState !== 'pending';
   return isFinished ? FINISHED_POLL_MS : UNFINISHED_POLL_MS;
 }

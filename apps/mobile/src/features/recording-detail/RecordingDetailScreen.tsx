@@ -1,5 +1,5 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/Header';
 import { LoadState } from '../../components/LoadState';
@@ -20,12 +20,21 @@ export function RecordingDetailScreen({
 }: StaticScreenProps<{ recordingId: string; startMs?: number }>): ReactNode {
   const { recordingId } = route.params;
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
   const take = useQueuedTake(recordingId);
   const live = useRecording(recordingId);
-  const own = ownRecordingOf(live.data ?? undefined, take, useUser().displayName);
+  const own = ownRecordingOf(live.data ?? undefined, take, user.displayName);
   const opening = useOpenedRecording(own?.shareSlug ?? null);
   const playback = usePlayback(opening);
   useStartMoment(playback, route.params);
+
+  // A link may lead here with a teammate's recording.
+  const teammateSlug = live.data?.ownerId === user.id ? undefined : live.data?.shareSlug;
+  useEffect(() => {
+    if (teammateSlug)
+      navigation.dispatch(StackActions.replace('Player', { shareSlug: teammateSlug }));
+  }, [teammateSlug, navigation]);
 
   if (!own) {
     const isGone = live.data === null || live.error?.code === 'notAllowed';

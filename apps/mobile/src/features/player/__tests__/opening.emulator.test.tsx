@@ -52,6 +52,16 @@ test('a guest is stopped when the recording turns private', async () => {
   expect(await phone.see('This recording is private')).toBeOnTheScreen();
 });
 
+test('a member who is removed from the team is stopped at once', async () => {
+  const { owner, member, orgId, recording } = await aTeamVideo({ visibility: 'private' });
+  const phone = await aPhoneWatching(recording.shareUrl, member);
+  await phone.see(/ 1 view$/);
+
+  await call('removeMember', { orgId, userId: member.uid }, owner);
+
+  expect(await phone.see('This recording is private')).toBeOnTheScreen();
+});
+
 test('a member whose URL stops working goes on from the same place', async () => {
   const { owner, member, recording } = await aTeamVideo();
   const phone = await aPhoneWatching(recording.shareUrl, member);

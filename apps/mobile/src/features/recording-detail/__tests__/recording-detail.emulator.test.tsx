@@ -75,6 +75,14 @@ test('Delete removes the recording and returns to the Library', async () => {
   expect((await document.get()).exists).toBe(false);
 });
 
+test('a teammate’s recording opens in the Player instead', async () => {
+  const { member, recording } = await aTeamVideo();
+
+  const phone = await aPhoneAt(detailLink(recording.id), member);
+
+  expect(await phone.see('Share or save')).toBeOnTheScreen();
+});
+
 test('a recording that no longer exists says so', async () => {
   const { owner } = await aTeamVideo();
 
