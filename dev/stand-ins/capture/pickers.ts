@@ -14,6 +14,11 @@ export class FakePickers implements Pickers {
 
   constructor(private readonly disk: FakeFiles) {}
 
+  /** Has the user choose these files from now on. */
+  offer(chosen: ChosenFile[]): void {
+    this.choose = async () => chosen;
+  }
+
   photoLibrary(): Promise<PickedFile[]> {
     return this.files();
   }

@@ -6,8 +6,7 @@ import { importFiles } from '../import-files';
 
 async function importChosen(rig: CaptureRig, ...chosen: Partial<ChosenFile>[]) {
   const { pickers } = rig.phone;
-  pickers.choose = async () =>
-    chosen.map((file) => ({ name: 'Demo.mp4', bytes: new Uint8Array(8), ...file }));
+  pickers.offer(chosen.map((file) => ({ name: 'Demo.mp4', bytes: new Uint8Array(8), ...file })));
   return importFiles(rig.phone, rig.queue, await pickers.files(), CONTEXT);
 }
 

@@ -19,6 +19,7 @@ export function useImport(): UseMutationResult<RefusedFile[], Error, PickerSourc
   const toast = useToast();
 
   return useMutation({
+    networkMode: 'always',
     async mutationFn(source) {
       const picked = await ports.pickers[source]();
       const { ids, refused } = await importFiles(ports, queue, picked, context);

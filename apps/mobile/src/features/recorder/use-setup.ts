@@ -75,6 +75,7 @@ function useDiskSpace(): DiskSpace {
   const { data = 'enough' } = useQuery({
     queryKey: ['diskSpace'],
     queryFn: async () => diskSpaceOf(await deviceInfo.freeDiskBytes()),
+    networkMode: 'always',
     refetchInterval: DISK_CHECK_MS,
   });
   return data;
