@@ -66,7 +66,8 @@ export class FakeCourier implements Courier {
   async carry(shipment: Shipment, onPartSent: (number: number) => void): Promise<void> {
     const earlier = this.deliveries.get(shipment.recordingId);
     const sent = earlier?.sent ?? [];
-    const finished = earlier?.finished ?? this.deliver(shipment).catch(() => undefined);
+    const finished =
+      earlier?.finished ?? this.deliver(shipment).catch(() => this.cancel(shipment.recordingId));
     this.deliveries.set(shipment.recordingId, { sent, onPartSent, finished });
     sent.forEach((number) => onPartSent(number));
     await finished;

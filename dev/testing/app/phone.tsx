@@ -47,6 +47,8 @@ export class Phone extends Hands {
     if (!this.app) return;
     const { runtime } = this.app;
     this.app = null;
+    this.ports.camera.crash();
+    this.ports.screenRecorder.crash();
     showOnPhone(this.name, null);
     runtime.stop();
     await deleteApp(runtime.backend.auth.app);

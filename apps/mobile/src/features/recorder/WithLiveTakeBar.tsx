@@ -1,0 +1,46 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { use, useCallback, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { tw } from '../../theme/tw';
+import { TakeTimer } from './TakeTimer';
+import { useLiveTake } from './use-live-take';
+
+/** While a take runs, puts a bar that leads back to the Recorder below every other screen. */
+export function WithLiveTakeBar({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = use(NavigationContainerRefContext);
+  if (!navigation) throw new Error('WithLiveTakeBar belongs inside the NavigationContainer');
+  const isOnRecorder = useSyncExternalStore(
+    useCallback((onChange) => navigation.addListener('state', onChange), [navigation]),
+    () => navigation.isReady() && navigation.getCurrentRoute()?.name === 'Recorder',
+  );
+  const live = useLiveTake();
+  const isShown = live !== null && !isOnRecorder;
+  const insets = useSafeAreaInsets();
+  const insetsAboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+
+  return (
+    <>
+      <SafeAreaInsetsContext value={isShown ? insetsAboveBar : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {isShown && (
+        <Touchable
+          aria-label={t('recorder.backToTake')}
+          onPress={() => navigation.navigate('Recorder', undefined, { pop: true })}
+          style={[
+            tw`flex-row items-center justify-center gap-1 bg-stageRaised pt-3`,
+            { paddingBottom: insets.bottom + 12 },
+          ]}
+        >
+          <TakeTimer live={live} size="row" />
+          <Icon icon={ChevronRight} color="stageText" size={18} />
+        </Touchable>
+      )}
+    </>
+  );
+}
