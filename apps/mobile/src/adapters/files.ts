@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import NativeCourier from '../../specs/NativeCourier';
 import type { Files } from '../ports/files';
 import { clock } from './clock';
 
@@ -29,9 +30,9 @@ export function createFiles(): Files {
 
     async copyRange(from, to, { offset, bytes }) {
       await folderMade;
-      await remove(to);
-      await fs.slice(locate(from), locate(to), offset, offset + bytes);
-      // On iOS `slice` ignores write errors.
+      // On iOS `slice` logs a line for every 10 kB, which makes it slow.
+      if (NativeCourier) await NativeCourier.copyRange(locate(from), locate(to), offset, bytes);
+      else await fs.slice(locate(from), locate(to), offset, offset + bytes);
       if ((await size(to)) !== bytes) throw new Error('A part was not copied whole');
     },
 

@@ -8,33 +8,33 @@ import {
 } from '@react-native-documents/picker';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import type { PickedFile, Pickers } from '../ports/pickers';
+import { keepRunningWhile } from './keep-running';
 
 export const pickers: Pickers = {
-  async photoLibrary() {
-    const {
-      assets = [],
-      errorCode,
-      errorMessage,
-    } = await launchImageLibrary({
-      mediaType: 'mixed',
-      selectionLimit: 0,
-      // Any other mode makes iOS convert a video before it hands it over.
-      assetRepresentationMode: 'current',
-    });
-    if (errorCode) throw new Error(errorMessage ?? errorCode);
-    return assets.map(fromAsset);
-  },
-
-  async files() {
-    try {
-      const chosen = await pick({ type: [types.video, types.images], allowMultiSelection: true });
-      return await Promise.all(chosen.map(fromDocument));
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
-      throw error;
-    }
-  },
+  photoLibrary: () => keepRunningWhile(pickFromLibrary),
+  files: () => keepRunningWhile(pickFiles),
 };
+
+async function pickFromLibrary(): Promise<PickedFile[]> {
+  const response = await launchImageLibrary({
+    mediaType: 'mixed',
+    selectionLimit: 0,
+    // Any other mode makes iOS convert a video before it hands it over.
+    assetRepresentationMode: 'current',
+  });
+  if (response.errorCode) throw new Error(response.errorMessage ?? response.errorCode);
+  return response.assets?.map(fromAsset) ?? [];
+}
+
+async function pickFiles(): Promise<PickedFile[]> {
+  try {
+    const chosen = await pick({ type: [types.video, types.images], allowMultiSelection: true });
+    return await Promise.all(chosen.map(fromDocument));
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+    throw error;
+  }
+}
 
 function fromAsset({ fileName = '', uri, type = '', width, height, duration }: Asset): PickedFile {
   return {

@@ -6,7 +6,9 @@ import { Stopwatch } from './stopwatch';
 
 const CUT_EVERY_MS = 5000;
 
-export type CaptureMode = 'screen' | 'camera';
+export const CAPTURE_MODES = ['screen', 'camera'] as const;
+
+export type CaptureMode = (typeof CAPTURE_MODES)[number];
 
 /** Why a take ended without the user's Stop. `recovered`: the app itself was ended. */
 export type StopReason = 'interrupted' | 'diskFull' | 'limitReached' | 'recovered';

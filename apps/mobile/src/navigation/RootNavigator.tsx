@@ -6,7 +6,7 @@ import { FoldersScreen } from '../features/folders/FoldersScreen';
 import { MoveToFolderScreen } from '../features/folders/MoveToFolderScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { PlayerScreen } from '../features/player/PlayerScreen';
-import { LiveTakeBar } from '../features/recorder/LiveTakeBar';
+import { WithLiveTakeBar } from '../features/recorder/WithLiveTakeBar';
 import { RecorderScreen } from '../features/recorder/RecorderScreen';
 import { RecordingDetailScreen } from '../features/recording-detail/RecordingDetailScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
@@ -56,12 +56,13 @@ export function RootNavigator(): ReactNode {
     <UserContext value={user}>
       {/* The key drops one account's screens at once, where a transition would keep them a while. */}
       <NavigationContainer key={user?.id} theme={THEME}>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
-          {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
-          {user && !hasName && <Stack.Screen name="Name" component={NameScreen} />}
-          {hasName && SIGNED_IN_SCREENS}
-        </Stack.Navigator>
-        <LiveTakeBar />
+        <WithLiveTakeBar>
+          <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: tw`flex-1` }}>
+            {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
+            {user && !hasName && <Stack.Screen name="Name" component={NameScreen} />}
+            {hasName && SIGNED_IN_SCREENS}
+          </Stack.Navigator>
+        </WithLiveTakeBar>
       </NavigationContainer>
     </UserContext>
   );

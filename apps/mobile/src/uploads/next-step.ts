@@ -43,8 +43,6 @@ export function nextStep(ports: steps.StepPorts, upload: Upload, events: StepEve
 
   const unchecked = parts.nextUnchecked();
   if (unchecked) return { run: () => steps.check(ports, upload, unchecked), worksOffline: true };
-  if (part) {
-    return { run: () => steps.carry(ports, upload, { uploadId, onProgress }), worksOffline: true };
-  }
+  if (part) return { run: () => steps.carry(ports, upload, { uploadId, onProgress }) };
   return upload.mustComplete ? { run: () => steps.complete(ports, upload, uploadId) } : null;
 }

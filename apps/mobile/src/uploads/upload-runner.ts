@@ -25,8 +25,11 @@ export class UploadRunner {
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    if (isOnline) this.uploads.forEach((upload) => upload.endWait());
-    else this.outages += 1;
+    if (!isOnline) this.outages += 1;
+    for (const upload of this.uploads.values()) {
+      upload.endWait();
+      upload.mustCarry = true;
+    }
     this.advance();
   }
 

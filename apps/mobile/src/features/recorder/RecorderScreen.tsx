@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { RecorderHeader } from './RecorderHeader';
 import { ScreenStage } from './ScreenStage';
 import { SetupControls } from './SetupControls';
 import { SetupNotices } from './SetupNotices';
+import { useCameraGuard } from './use-camera-guard';
 import { useLiveTake } from './use-live-take';
 import { useSetup } from './use-setup';
 
@@ -21,10 +21,7 @@ export function RecorderScreen(): ReactNode {
   const { isShort } = useWindowShape();
   const { bottom } = useSafeAreaInsets();
   const [questionedId, setQuestionedId] = useState<string>();
-  const askToDiscard = (): void => setQuestionedId(live?.id);
-
-  // The camera closes with this screen. A screen take goes on without it.
-  usePreventRemove(live?.kind === 'camera', askToDiscard);
+  useCameraGuard(setQuestionedId);
 
   // Only styles follow the window's shape, so turning or unfolding never remounts the camera.
   return (
@@ -44,7 +41,7 @@ export function RecorderScreen(): ReactNode {
         </View>
         <View style={[tw`gap-3 self-center`, isShort ? tw`w-64` : tw`w-full max-w-80`]}>
           {live ? (
-            <LiveControls live={live} onDiscard={askToDiscard} />
+            <LiveControls live={live} onDiscard={() => setQuestionedId(live.id)} />
           ) : (
             <SetupControls setup={setup} />
           )}

@@ -3,13 +3,12 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CAPTURE_MODES } from '../../capture/live-take';
 import { Segments } from '../../components/Segments';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useToast } from '../../hooks/use-toast';
 import { ShutterRow } from './ShutterRow';
 import type { Setup } from './use-setup';
-
-const MODES = ['screen', 'camera'] as const;
 
 export function SetupControls({ setup }: { setup: Setup }): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function SetupControls({ setup }: { setup: Setup }): ReactNode {
     <>
       <Segments
         onStage
-        options={MODES.map((value) => ({ value, label: t(`recorder.modes.${value}`) }))}
+        options={CAPTURE_MODES.map((value) => ({ value, label: t(`recorder.modes.${value}`) }))}
         value={mode}
         onChange={setup.setMode}
       />

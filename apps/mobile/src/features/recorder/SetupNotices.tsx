@@ -16,7 +16,8 @@ export function SetupNotices({ setup }: { setup: Setup }): ReactNode {
   const { t } = useTranslation();
   const { links } = useRuntime().ports;
   const isOnline = useIsOnline();
-  const { diskSpace, permissions, choosesMicrophone } = setup;
+  const { mode, diskSpace, permissions, choosesMicrophone } = setup;
+  if (mode === 'camera' && permissions?.camera !== 'granted') return null;
   return (
     <>
       {diskSpace !== 'enough' && (

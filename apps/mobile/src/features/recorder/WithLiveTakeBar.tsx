@@ -23,6 +23,12 @@ export function WithLiveTakeBar({ children }: { children: ReactNode }): ReactNod
   const insets = useSafeAreaInsets();
   const insetsAboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
 
+  // No player may stay mounted under the Recorder: on iOS it would take the microphone away.
+  const goToRecorder = (): void => {
+    navigation.navigate('Tabs', undefined, { pop: true });
+    navigation.navigate('Recorder');
+  };
+
   return (
     <>
       <SafeAreaInsetsContext value={isShown ? insetsAboveBar : insets}>
@@ -31,7 +37,7 @@ export function WithLiveTakeBar({ children }: { children: ReactNode }): ReactNod
       {isShown && (
         <Touchable
           aria-label={t('recorder.backToTake')}
-          onPress={() => navigation.navigate('Recorder', undefined, { pop: true })}
+          onPress={goToRecorder}
           style={[
             tw`flex-row items-center justify-center gap-1 bg-stageRaised pt-3`,
             { paddingBottom: insets.bottom + 12 },

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { diskSpaceOf, type DiskSpace } from '../../capture/limits';
-import type { CaptureMode } from '../../capture/live-take';
+import { CAPTURE_MODES, type CaptureMode } from '../../capture/live-take';
 import type { TakeOptions } from '../../capture/recorder';
+import { usePreference } from '../../hooks/use-preference';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { CameraStatus, Facing, PermissionStates } from '../../ports/camera';
 
@@ -24,7 +25,7 @@ export interface Setup extends TakeOptions {
 
 export function useSetup(liveMode: CaptureMode | undefined): Setup {
   const { ports } = useRuntime();
-  const [chosenMode, setMode] = useState<CaptureMode>('screen');
+  const [chosenMode, setMode] = usePreference('recorderMode', CAPTURE_MODES);
   const [facing, setFacing] = useState<Facing>('front');
   const [wantsMicrophone, setWantsMicrophone] = useState(true);
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>('opening');

@@ -48,3 +48,13 @@ test('the system stops sending when the account signs out', async () => {
   await rig.pass(10_000);
   expect(rig.store.putsOf(id)).toEqual([1]);
 });
+
+test('a shipment that an outage ended is handed over again when the network returns', async () => {
+  const { rig, id } = await anImportWithTheCourier({ failingPart: 1 });
+  rig.phone.network.setOnline(false);
+  await rig.pass(60_000);
+  rig.phone.network.setOnline(true);
+  rig.kill();
+  await rig.pass(10_000);
+  expect(rig.store.get(id).status).toBe('processing');
+});
