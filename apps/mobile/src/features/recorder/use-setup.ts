@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { diskSpaceOf, type DiskSpace } from '../../capture/limits';
-import { CAPTURE_MODES, type CaptureMode } from '../../capture/live-take';
+import type { CaptureMode } from '../../capture/live-take';
 import type { TakeOptions } from '../../capture/recorder';
-import { usePreference } from '../../hooks/use-preference';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { CameraStatus, Facing, PermissionStates } from '../../ports/camera';
 
 const DISK_CHECK_MS = 5000;
+const MODE_KEY = 'preferences/recorderMode';
 
 /** What the next take will be, and what stands in its way. */
 export interface Setup extends TakeOptions {
@@ -25,7 +25,7 @@ export interface Setup extends TakeOptions {
 
 export function useSetup(liveMode: CaptureMode | undefined): Setup {
   const { ports } = useRuntime();
-  const [chosenMode, setMode] = usePreference('recorderMode', CAPTURE_MODES);
+  const [chosenMode, setMode] = useRememberedMode();
   const [facing, setFacing] = useState<Facing>('front');
   const [wantsMicrophone, setWantsMicrophone] = useState(true);
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>('opening');
@@ -58,6 +58,22 @@ export function useSetup(liveMode: CaptureMode | undefined): Setup {
       if (!mayListen) void ports.permissions.request('microphone');
     },
   };
+}
+
+function useRememberedMode(): [CaptureMode, (mode: CaptureMode) => void] {
+  const { storage } = useRuntime().ports;
+  const [mode, setMode] = useState<CaptureMode>();
+  useEffect(() => {
+    void storage.getItem(MODE_KEY).then((saved) => {
+      if (saved === 'camera') setMode((chosen) => chosen ?? saved);
+    });
+  }, [storage]);
+
+  function choose(chosen: CaptureMode): void {
+    setMode(chosen);
+    void storage.setItem(MODE_KEY, chosen);
+  }
+  return [mode ?? 'screen', choose];
 }
 
 function usePermissions(mode: CaptureMode): PermissionStates | null {
