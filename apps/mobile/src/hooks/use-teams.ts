@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { liveTeams, type Team } from '../services/teams-service';
 import { useLive, type LiveResult } from './use-live';
+import { useRuntime } from './use-runtime';
 import { useUser } from './use-session';
 
 export function useTeams(): LiveResult<Team[]> {
@@ -10,6 +12,18 @@ export function useTeams(): LiveResult<Team[]> {
     live: (backend) => liveTeams(backend, uid),
     keepOffline: true,
   });
+}
+
+/** Drops a team that refuses the user, without waiting to hear that the membership has ended. */
+export function useDropTeam(orgId: string, isRefused: boolean): void {
+  const { id: uid } = useUser();
+  const { queries } = useRuntime();
+  useEffect(() => {
+    if (!isRefused) return;
+    queries.setQueryData<Team[]>(['teams', uid], (teams) =>
+      teams?.filter(({ id }) => id !== orgId),
+    );
+  }, [isRefused, orgId, queries, uid]);
 }
 
 /** A space's name, or "My Caps" for none. */

@@ -1,6 +1,7 @@
 import type { Membership, Organization, Role, Space } from '@showfinch/contracts';
 import { collection, doc, query, where } from 'firebase/firestore';
 import type { Unsubscribe } from '../ports/unsubscribe';
+import type { AppError } from '../utils/app-error';
 import type { Backend } from './backend';
 import { liveDocument, liveQuery, type Live } from './live';
 
@@ -34,25 +35,33 @@ function liveTeamsOf({ db }: Backend, memberships: Membership[]): Live<Team[]> {
   return (onTeams, onError) => {
     const organizations = new Map<string, Organization | null>();
     const spaces = new Map<string, Space[]>();
+    let joined = memberships;
 
     function reportWhenWhole(): void {
-      if (organizations.size < memberships.length || spaces.size < memberships.length) return;
-      const teams = memberships.flatMap(({ orgId, role }) => {
+      if (!joined.every(({ orgId }) => organizations.has(orgId) && spaces.has(orgId))) return;
+      const teams = joined.flatMap(({ orgId, role }) => {
         const organization = organizations.get(orgId);
         return organization ? [{ ...organization, role, spaces: spaces.get(orgId) ?? [] }] : [];
       });
       onTeams(teams);
     }
 
+    // Losing access to an organization can be heard before losing its membership is.
+    const onErrorIn = (orgId: string) => (error: AppError) => {
+      if (error.code !== 'notAllowed') return onError(error);
+      joined = joined.filter((membership) => membership.orgId !== orgId);
+      reportWhenWhole();
+    };
+
     const stops = memberships.flatMap(({ orgId }) => [
       liveDocument<Organization>(doc(db, 'organizations', orgId))((organization) => {
         organizations.set(orgId, organization);
         reportWhenWhole();
-      }, onError),
+      }, onErrorIn(orgId)),
       liveQuery<Space>(query(collection(db, 'spaces'), where('orgId', '==', orgId)))((found) => {
         spaces.set(orgId, oldestFirst(found));
         reportWhenWhole();
-      }, onError),
+      }, onErrorIn(orgId)),
     ]);
     reportWhenWhole();
     return () => stops.forEach((stop) => stop());

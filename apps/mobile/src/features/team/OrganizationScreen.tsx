@@ -5,7 +5,7 @@ import { BackHeader } from '../../components/Header';
 import { LoadState } from '../../components/LoadState';
 import { ScrollScreen } from '../../components/Screen';
 import { useLive } from '../../hooks/use-live';
-import { useTeams } from '../../hooks/use-teams';
+import { useDropTeam, useTeams } from '../../hooks/use-teams';
 import { liveMembers } from '../../services/organization-service';
 import type { Team } from '../../services/teams-service';
 import { InvitationList } from './InvitationList';
@@ -31,6 +31,7 @@ function Sections({ team }: { team: Team }): ReactNode {
     key: ['members', team.id],
     live: (backend) => liveMembers(backend, team.id),
   });
+  useDropTeam(team.id, found.error?.code === 'notAllowed');
   if (!found.data) return <LoadState of={found} />;
   const members = [...found.data].sort((a, b) => a.displayName.localeCompare(b.displayName));
   const isOwner = team.role === 'owner';
