@@ -8,9 +8,9 @@ export interface NativeTake {
   /** The size of the picture as it is shown. */
   width: number;
   height: number;
-  /** False once the writer has closed the file, or has died. */
+  /** False once the writer has let go of the take, or has died. */
   isWriting: boolean;
-  /** Absent until the writer closes the file. */
+  /** Absent until the file is whole. The iOS writer may then still be sending the rest. */
   ending?: 'stopped' | 'limitReached' | 'diskFull' | 'interrupted';
   sentParts: { number: number; bytes: number; sha256: string }[];
   turns: { atMs: number; degrees: 0 | 90 | 180 | 270 }[];
@@ -18,7 +18,13 @@ export interface NativeTake {
 
 export interface Spec extends TurboModule {
   /** iOS saves these for broadcasts that begin while the app is not running. */
-  configure(signPartsUrl: string, maxMs: number, maxBytes: number, minFreeBytes: number): void;
+  configure(
+    functionsUrl: string,
+    maxMs: number,
+    maxBytes: number,
+    maxPartBytes: number,
+    minFreeBytes: number,
+  ): void;
   /** False if the user declined. iOS gives no answer, so there it is true at once. */
   prompt(recordingId: string, withMicrophone: boolean): Promise<boolean>;
   sendTo(recordingId: string, uploadId: string): Promise<void>;

@@ -2,6 +2,7 @@ import { AppState, Platform } from 'react-native';
 import NativeScreenRecorder from '../../specs/NativeScreenRecorder';
 import { FULL_DISK_BYTES, LARGEST_TAKE_BYTES, LONGEST_TAKE_MS } from '../capture/limits';
 import type { ScreenRecorder, ScreenTake } from '../ports/screen-recorder';
+import { LARGEST_PART_BYTES } from '../uploads/part-list';
 import { watchScreenTakes } from './screen-takes';
 
 /** iOS counts down three seconds, and the user may close its sheet meanwhile. */
@@ -41,9 +42,10 @@ function waitForTake(recordingId: string): Wait {
 
 export function createScreenRecorder(functionsUrl: string): ScreenRecorder {
   NativeScreenRecorder.configure(
-    `${functionsUrl}/signParts`,
+    functionsUrl,
     LONGEST_TAKE_MS,
     LARGEST_TAKE_BYTES,
+    LARGEST_PART_BYTES,
     FULL_DISK_BYTES,
   );
   let wait: Wait | undefined;

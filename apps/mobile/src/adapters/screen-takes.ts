@@ -11,7 +11,7 @@ function toScreenTake({ width, height, isWriting, ending, ...take }: NativeTake)
   return {
     ...take,
     aspect: aspectOf(width, height),
-    ending: ending ?? (isWriting ? null : 'interrupted'),
+    ending: isWriting ? null : (ending ?? 'interrupted'),
   };
 }
 

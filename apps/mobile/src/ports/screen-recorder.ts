@@ -28,7 +28,8 @@ export interface ScreenRecorder {
   /**
    * True on iOS, where a broadcast extension records while the app is suspended or gone. The queue
    * must not cut such a take while it is live, nor take a relaunch for its end. When it has ended,
-   * the queue adopts `sentParts`, cuts the rest of the file and completes the upload.
+   * the queue adopts `sentParts`, cuts the rest of the file and completes the upload. If the take
+   * ended without the app, the extension has tried that too, with the same cuts.
    *
    * False on Android, where the cutter follows `filePath` as it follows the camera's file.
    */

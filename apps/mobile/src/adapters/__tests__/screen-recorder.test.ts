@@ -125,6 +125,12 @@ describe('watching', () => {
     expect(endings).toEqual([null, 'interrupted']);
   });
 
+  test('a take is kept from the queue while the extension sends its last parts', async () => {
+    takes = [aTake({ ending: 'stopped' })];
+
+    expect(await watchEndings()).toEqual([null]);
+  });
+
   test('a take made while the app was suspended is told when the app returns', async () => {
     const endings = await watchEndings();
 
