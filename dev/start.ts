@@ -1,8 +1,5 @@
 // npm run dev -- [--lan]
 import type { Server } from '@showfinch/functions/src/core/server';
-import { sweepEdits } from '@showfinch/functions/src/edits/sweep-edits';
-import { STUCK_AFTER_MS } from '@showfinch/functions/src/uploads/job';
-import { sweepUploads } from '@showfinch/functions/src/uploads/sweep-uploads';
 import { context } from 'esbuild';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
@@ -12,6 +9,7 @@ import { DEV_ADDRESSES, LOOPBACK, METRO_PORT, originOf, PREVIEW_PORT } from './a
 import type { Backend } from './backend/backend';
 import { logFileOf } from './backend/emulators';
 import { localServer } from './backend/local-server';
+import { resumeLostTasks } from './backend/lost-tasks';
 import { isFree } from './backend/ports';
 import { devBundleOptions, startBackend } from './backend/start-backend';
 import { startBundlers } from './bundlers';
@@ -41,12 +39,6 @@ async function requireFreePorts(): Promise<void> {
     if (!(await isFree(port)))
       throw new Error(`Port ${port} is taken. Is Showfinch running already?`);
   }
-}
-
-/** The emulator's task queues live in memory, so what they held at the last stop is lost. */
-async function resumeLostTasks(server: Server): Promise<void> {
-  const onceOverdue = Date.now() + STUCK_AFTER_MS;
-  await Promise.all([sweepUploads(server, onceOverdue), sweepEdits(server, onceOverdue)]);
 }
 
 function welcome(backend: Backend): string {

@@ -12,7 +12,7 @@ export interface Deck {
 }
 
 const SIZES = { portrait: [540, 960], landscape: [960, 540] } as const;
-const CHART = { width: 400, height: 130, baseline: 150 };
+const CHART = { width: 400, height: 130, baseline: 126 };
 
 function text(words: string, x: number, y: number, style: string): string {
   return `<text x="${x}" y="${y}" ${style}>${words}</text>`;
@@ -47,9 +47,9 @@ export function slideSvg({ aspect, colors }: Deck, { heading, caption, bars }: S
       <circle cx="2%" cy="100%" r="170" fill="white" opacity="0.08"/>
       <g transform="translate(${width / 2} ${height / 2})" fill="white" text-anchor="middle"
         font-family="Inter, Helvetica Neue, sans-serif">
-        ${text(heading, 0, -112, 'font-size="52" font-weight="700" letter-spacing="-1"')}
-        ${text(caption, 0, -66, 'font-size="23" opacity="0.85"')}
-        <rect x="-225" y="-14" width="450" height="216" rx="26" opacity="0.12"/>
+        ${text(heading, 0, -136, 'font-size="52" font-weight="700" letter-spacing="-1"')}
+        ${text(caption, 0, -90, 'font-size="23" opacity="0.85"')}
+        <rect x="-225" y="-38" width="450" height="216" rx="26" opacity="0.12"/>
         ${chart(bars, accent)}
       </g>
     </svg>`;
