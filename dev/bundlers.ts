@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
 import { LOOPBACK, METRO_PORT, PREVIEW_PORT } from './addresses';
 import { ROOT } from './paths';
@@ -7,12 +7,11 @@ import { ROOT } from './paths';
 const DEBUG_ENTRY = join(ROOT, 'dev/phone');
 
 function start(folder: string, program: string, args: string[]): ChildProcess {
-  const tool = spawn(program, args, {
+  return fork(join(ROOT, 'node_modules/.bin', program), args, {
     cwd: join(ROOT, folder),
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    execArgv: ['--require', join(__dirname, 'exit-with-parent.cjs')],
   });
-  process.once('exit', () => tool.kill());
-  return tool;
 }
 
 /** Metro for phones, and Vite for the browser preview. */
