@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A test's file name says what it needs: `.tsx` renders React Native, `.emulator.` the backend.
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/.local/', '/dist/package.json'],
@@ -25,6 +27,9 @@ const withBackend = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Tests mostly wait for the one backend: two workers pay on two cores, and more than four swamp it.
+  maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...onNode, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
     { ...onNode, ...withBackend, displayName: 'server', testMatch: ['**/*.emulator.test.ts'] },
