@@ -4,8 +4,6 @@ import type { Recording } from './recordings';
 import type { LibraryContext } from './teams';
 import type { Range } from './timeline';
 
-export * from './captions';
-
 export const MAX_SEARCH_LENGTH = 120;
 export const MAX_SEARCH_HITS = 30;
 

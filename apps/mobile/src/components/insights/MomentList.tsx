@@ -1,5 +1,5 @@
 import { formatClock } from '@showfinch/contracts';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { tw } from '../../theme/tw';
 import type { TextVariant } from '../../theme/typography';
@@ -7,6 +7,7 @@ import { useContentStyle } from '../Screen';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useCurrentIndex, type Playhead } from './use-current-index';
+import { useFollowedRow } from './use-followed-row';
 
 interface Moment {
   startMs: number;
@@ -20,43 +21,27 @@ interface MomentListProps {
   onSeek(ms: number): void;
 }
 
-/** Lines or chapters. It keeps the current one in view until the reader scrolls for themselves. */
+/** Lines or chapters, with the one that is playing marked. Tapping one seeks to it. */
 export function MomentList({ moments, variant, playhead, onSeek }: MomentListProps): ReactNode {
-  const list = useRef<FlatList<Moment>>(null);
-  const isFollowing = useRef(true);
   const current = useCurrentIndex(playhead, moments);
-
-  const follow = useCallback(() => {
-    if (isFollowing.current && current >= 0) {
-      list.current?.scrollToIndex({ index: current, viewPosition: 0.3 });
-    }
-  }, [current]);
-  useEffect(follow, [follow]);
-
+  const { listProps, resume } = useFollowedRow<Moment>(current);
   const seek = useCallback(
     (ms: number) => {
-      isFollowing.current = true;
+      resume();
       onSeek(ms);
     },
-    [onSeek],
+    [resume, onSeek],
   );
 
   return (
     <FlatList
-      ref={list}
+      {...listProps}
       data={moments}
-      extraData={current}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
         <MomentRow {...item} variant={variant} isCurrent={index === current} onSeek={seek} />
       )}
       contentContainerStyle={useContentStyle()}
-      onScrollBeginDrag={() => (isFollowing.current = false)}
-      // A far row has no known place yet. Heading for it lays out more rows, and we try again.
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
-      }
-      onContentSizeChange={follow}
     />
   );
 }
