@@ -2,12 +2,13 @@ import { ffmpeg, mediaInput, type Arguments } from '@showfinch/functions/src/med
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
+import { LOCAL } from '../paths';
 
-const CACHE_FOLDER = resolve(__dirname, '../../.local/test-media');
+const CACHE_FOLDER = join(LOCAL, 'test-media');
 
 /** A frame shows its number in binary, as a grid of black and white cells that fills it. */
-const GRID = 4;
+export const GRID = 4;
 const CELLS = GRID * GRID;
 
 export interface VideoOptions {
@@ -77,10 +78,12 @@ export async function readCounters(
     ['-fps_mode', 'passthrough', '-f', 'rawvideo', '-'],
   ]);
   return countFrom(0, cells.length / CELLS).map((frame) =>
-    cells
-      .subarray(frame * CELLS, (frame + 1) * CELLS)
-      .reduce((counter, grey, bit) => (grey > 127 ? counter + 2 ** bit : counter), 0),
+    counterOf(cells.subarray(frame * CELLS, (frame + 1) * CELLS)),
   );
+}
+
+export function counterOf(cells: Buffer): number {
+  return cells.reduce((counter, grey, bit) => (grey > 127 ? counter + 2 ** bit : counter), 0);
 }
 
 /** The counters from `start` up to, and not including, `end`. */

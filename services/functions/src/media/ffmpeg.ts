@@ -38,6 +38,7 @@ export function mediaInput(source: string): Arguments {
 /** Runs the program and yields its standard output. Leaving the loop early ends the program. */
 export async function* streamOutput(program: Program, args: Arguments): AsyncGenerator<Buffer> {
   const child = spawn(program, flatten(['-loglevel', 'warning', args]), {
+    env: process.env,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const ended = new Promise<Error | number | null>((resolve) => {

@@ -17,7 +17,8 @@ export function publishMaster(
   publish(transaction, running, { ...master, masterReady: true, partial: job.partial });
   if (!job.partial) {
     const parts = Object.keys(upload.partBytes).map((n) => partKey(recordingRef.id, Number(n)));
-    retire(transaction, recordingRef, parts);
+    const partialMaster = recording.sourceKey;
+    retire(transaction, recordingRef, [...parts, partialMaster]);
   }
   finish(transaction, running);
 }

@@ -59,5 +59,6 @@ async function tidyUpIfOver(server: Server, task: JobTask): Promise<void> {
   const { recordingId } = task;
   const recording = (await recordings(server.db).doc(recordingId).get()).data();
   if (recording?.editState === 'queued') await server.tasks.enqueue('applyEdit', { recordingId });
-  await removeRetiredFiles(server, recordingId, Date.now());
+  // A quick copy outlasts its master only while it shows the current version.
+  await removeRetiredFiles(server, recordingId, recording?.version === 1 ? Date.now() : Infinity);
 }

@@ -41,6 +41,8 @@ export async function writeChunk(
     ['-copyts', mediaInput(source)],
     ['-filter_complex', pictureGraph(plan, spansOf(chunk, turns))],
     ['-an', '-sn', '-dn', '-map_chapters', -1, '-frames:v', chunk.end - chunk.start],
+    // When the picture changes size the filters start over, and this drops what they repeat.
+    ['-fps_mode', 'vfr'],
     [MASTER_PICTURE, output],
   ]);
 }

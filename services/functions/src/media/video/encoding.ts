@@ -10,7 +10,7 @@ export const TIMESCALE: Arguments = ['-video_track_timescale', 20 * FRAMES_PER_S
  */
 export const MASTER_PICTURE: Arguments = [
   ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', 23, '-maxrate', '5M', '-bufsize', '10M'],
-  ['-r', FRAMES_PER_SECOND, '-g', FRAMES_PER_SECOND, '-keyint_min', FRAMES_PER_SECOND],
+  ['-g', FRAMES_PER_SECOND, '-keyint_min', FRAMES_PER_SECOND],
   ['-sc_threshold', 0, '-bf', 0, '-x264-params', 'stitchable=1'],
   ['-pix_fmt', 'yuv420p', '-color_range', 'tv', '-chroma_sample_location', 'left'],
   ['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],

@@ -39,7 +39,8 @@ export async function writeFilmstrip(
   });
   const size = `${frameWidth}:${frameHeight}`;
   const filters = [
-    `fps=1/${slotSeconds}:start_time=0:eof_action=pass,${HOLD_LAST_FRAME}`,
+    `setpts=PTS+${slotSeconds / 2}/TB`,
+    `fps=1/${slotSeconds}:start_time=0:round=down:eof_action=pass,${HOLD_LAST_FRAME}`,
     `scale=${size}:force_original_aspect_ratio=increase:${TO_JPEG_COLOURS},crop=${size}`,
     `tile=${columns}x${Math.ceil(frameCount / columns)},setsar=1`,
   ];
