@@ -64,7 +64,7 @@ function pictureGraph(plan: MasterPlan, spans: readonly Span[]): string {
   // Every chunk numbers its frames from the start of the video, so chunks meet exactly.
   const steadyFrames = [
     `setpts=PTS-round(${plan.startSeconds}/TB)`,
-    `fps=${FRAMES_PER_SECOND}:start_time=0`,
+    `fps=${FRAMES_PER_SECOND}:start_time=0:eof_action=pass`,
     HOLD_LAST_FRAME,
   ].join(',');
   return [
