@@ -18,6 +18,7 @@ export const scenes: Scenes = {
     await stage.type('Type DELETE to confirm', 'DELETE');
     await stage.goOffline();
     await stage.tap('Delete my account');
+    await stage.see(/can’t reach its server/);
     await stage.shoot('delete-account-offline');
   },
 

@@ -22,7 +22,7 @@ export const scenes: Scenes = {
         { startMs: 8000, title: HARD_TEXT.longName },
       ],
     });
-    await page.goto(`${shareUrl}?t=2`);
+    await page.goto(`${shareUrl}?t=2.5`);
     await stage.shoot('share-page-summary');
 
     await stage.tap('Captions');

@@ -127,6 +127,7 @@ input {
   gap: 8px;
   padding: 36px 24px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .notice h2 {
@@ -194,6 +195,7 @@ form input {
   padding: 0 14px;
   border: 1px solid var(--field-border);
   border-radius: 14px;
+  outline-offset: -1px;
   background: white;
   font-size: 1rem;
 }

@@ -5,6 +5,8 @@ const MIN_RENEWAL_GAP_MS = 5000;
 
 const playbackError = document.querySelector('.playback-error');
 let renewedAt = -Infinity;
+/** The viewer's last choice. A browser pauses a failed video by itself. */
+let wantsToPlay = false;
 
 /** A refusal is an answer too. Only a server that is down throws. */
 async function load(path) {
@@ -15,7 +17,7 @@ async function load(path) {
 
 /** Brings the page up to date. A video that is playing keeps its place. */
 async function update({ renewUrl }) {
-  const fresh = new DOMParser().parseFromString(await load(''), 'text/html');
+  const fresh = new DOMParser().parseFromString(await load(location.search), 'text/html');
   const freshVideo = fresh.querySelector('video');
   if (!video || !freshVideo) return location.reload();
 
@@ -30,10 +32,10 @@ async function update({ renewUrl }) {
 }
 
 function switchSource({ src, poster }) {
-  const { currentTime, paused, playbackRate } = video;
+  const { currentTime, playbackRate } = video;
   playbackError.hidden = true;
   video.defaultPlaybackRate = playbackRate;
-  video.autoplay = !paused;
+  video.autoplay = wantsToPlay;
   video.poster = poster;
   video.src = src;
   video.currentTime = currentTime;
@@ -62,6 +64,8 @@ export function followRecording() {
 export function setUpRenewal() {
   const recover = () =>
     performance.now() - renewedAt > MIN_RENEWAL_GAP_MS ? renewUrl() : showPlaybackError();
+  video.addEventListener('play', () => (wantsToPlay = true));
+  video.addEventListener('pause', () => (wantsToPlay = video.error !== null));
   video.addEventListener('error', recover);
   if (video.error) recover();
   onClick('[data-retry]', renewUrl);

@@ -55,7 +55,7 @@ export async function serveSharePage(
   const route = ROUTES[`${request.method === 'HEAD' ? 'GET' : request.method} /${rest}`];
   if (!shareSlug || !route) return sendPage(response, NOT_FOUND_PAGE);
 
-  const link = { shareSlug, startSeconds: Number(request.query.t) || 0 };
+  const link = { shareSlug, startSeconds: Number.parseFloat(String(request.query.t)) || 0 };
   try {
     const admission = await admit(server.db, shareSlug, visitorOf(request));
     await route(server, { request, response, link, admission });
