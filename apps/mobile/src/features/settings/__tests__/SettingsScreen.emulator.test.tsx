@@ -1,5 +1,10 @@
 import { membershipOf } from '@showfinch/functions/src/teams/membership';
 import { call } from '../../../../../../dev/testing/api';
+import {
+  aVideoFile,
+  holdTransfers,
+  importFrom,
+} from '../../../../../../dev/testing/app/capture-steps';
 import { aPhone } from '../../../../../../dev/testing/app/phone';
 import { aTeam } from '../../../../../../dev/testing/builders';
 import { localServer } from '../../../../../../dev/testing/server';
@@ -99,4 +104,22 @@ test('an owner is led to transfer the organization before deleting the account',
   await phone.tap('Back');
 
   expect(await phone.see('Type DELETE to confirm')).toBeOnTheScreen();
+});
+
+test("deleting the account clears the phone's queue, files and cache", async () => {
+  const user = await aUser(server);
+  const phone = await aPhone(user);
+  const { storage, files } = phone.ports;
+  holdTransfers(phone, 60_000);
+  await importFrom(phone, 'Files', [await aVideoFile('Unsent.mp4')]);
+  await phone.see('Upload of Unsent');
+
+  await phone.tap('Settings');
+  await phone.tap('Delete account');
+  await phone.type('Type DELETE to confirm', 'DELETE');
+  await phone.tap('Delete my account');
+
+  await phone.see('Send code');
+  await waitFor(() => files.paths.length === 0);
+  expect(JSON.stringify(storage.items)).not.toMatch(new RegExp(`${user.uid}|Unsent`));
 });
