@@ -15,8 +15,8 @@ async function drag({ page }: Stage, handle: string, byX: number): Promise<void>
 export const scenes: Scenes = {
   async demo(stage) {
     const { people, recordings } = await seedDemo(stage.server);
-    await stage.signIn(people.dana);
-    await stage.openLink(`showfinch://recording/${recordings['New onboarding flow']?.recordingId}`);
+    await stage.signIn(people.sam);
+    await stage.openLink(`showfinch://recording/${recordings['Weekly team update']?.recordingId}`);
     await stage.tap('Edit');
     await drag(stage, 'Trim start', 30);
     await drag(stage, 'Trim end', -40);

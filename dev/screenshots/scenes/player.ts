@@ -12,7 +12,6 @@ export const scenes: Scenes = {
     await stage.signIn(people.theo);
     await stage.openLink(`${recordings['Weekly team update']?.shareUrl}?t=12`);
     await stage.tap('Turn captions on');
-    await stage.see('0:13');
     await stage.tap('Pause');
     await stage.shoot('player');
 
@@ -21,10 +20,17 @@ export const scenes: Scenes = {
     await stage.tap('Full screen');
     await stage.shoot('player-full-screen');
     await stage.tap('Exit full screen');
+    await stage.page.evaluate(() =>
+      window.preview.ports.cast.devices.push({ id: 'tv', name: 'Meeting room TV' }),
+    );
+    await stage.tap('Play on a TV');
+    await stage.tap('Meeting room TV');
+    await stage.shoot('player-casting');
+    await stage.page.evaluate(() => window.preview.ports.cast.disconnect());
     await stage.tap('Back');
 
-    await stage.openLink(`${recordings['New onboarding flow']?.shareUrl}?t=20`);
-    await stage.see('0:21');
+    await stage.openLink(`${recordings['New onboarding flow']?.shareUrl}?t=11`);
+    await stage.see('Someone reacted with ❤️');
     await stage.tap('Pause');
     await stage.shoot('player-portrait');
     await stage.tap('Share or save');

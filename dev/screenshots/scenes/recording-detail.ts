@@ -1,6 +1,7 @@
 import { seedDemo } from '../../seed/seed';
 import { aTeamVideo } from '../../testing/team-video';
 import { apiOverHttp, uploadFile } from '../../testing/uploads';
+import { aUser } from '../../testing/users';
 import { makeMedia } from '../../testing/video';
 import { HARD_TEXT } from '../hard-text';
 import type { Scenes } from '../stage';
@@ -14,8 +15,19 @@ export const scenes: Scenes = {
     await stage.shoot('detail');
     await stage.tap('Delete');
     await stage.shoot('detail-delete');
-    await stage.tap('Cancel');
-    await stage.shoot('detail-end');
+  },
+
+  async uploading(stage) {
+    await stage.signIn(await aUser(stage.server));
+    await stage.tap('Record');
+    await stage.tap('Camera');
+    await stage.tap('Start');
+    await stage.see('0:08');
+    await stage.goOffline();
+    await stage.see('0:11');
+    await stage.tap('Stop');
+    await stage.see('Upload progress');
+    await stage.shoot('detail-uploading-offline');
   },
 
   async failedAndPhoto(stage) {

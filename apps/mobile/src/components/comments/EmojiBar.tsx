@@ -1,5 +1,5 @@
 import { REACTION_EMOJI, type Reaction, type ReactionEmoji } from '@showfinch/contracts';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useAction } from '../../hooks/use-action';
@@ -12,6 +12,15 @@ import { tw } from '../../theme/tw';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
+const NARROWEST = 44;
+const FULL_WIDTH = NARROWEST * REACTION_EMOJI.length;
+
+/** Where not all fit, the bar ends in the middle of one, which shows that it scrolls. */
+function emojiWidth(barWidth: number): number {
+  if (barWidth >= FULL_WIDTH) return NARROWEST;
+  return barWidth / (Math.round(barWidth / NARROWEST) - 0.5);
+}
+
 interface EmojiBarProps {
   recordingId: string;
   reactions: Reaction[];
@@ -22,6 +31,7 @@ interface EmojiBarProps {
 export function EmojiBar({ recordingId, reactions, currentMoment }: EmojiBarProps): ReactNode {
   const { t } = useTranslation();
   const { id: userId } = useUser();
+  const [barWidth, setBarWidth] = useState(FULL_WIDTH);
   const toast = useToast();
   const react = useAction(
     (backend, emoji: ReactionEmoji) =>
@@ -30,7 +40,12 @@ export function EmojiBar({ recordingId, reactions, currentMoment }: EmojiBarProp
   );
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={tw`grow-0`}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
+      style={[tw`grow-0`, { width: FULL_WIDTH }]}
+    >
       {REACTION_EMOJI.map((emoji) => {
         const count = reactions.filter((reaction) => reaction.emoji === emoji).length;
         return (
@@ -38,13 +53,18 @@ export function EmojiBar({ recordingId, reactions, currentMoment }: EmojiBarProp
             key={emoji}
             aria-label={t('comments.react', { emoji, count })}
             onPress={() => react.mutate(emoji)}
-            style={tw`items-center justify-center`}
+            style={[tw`items-center justify-center`, { width: emojiWidth(barWidth) }]}
           >
             <Text allowFontScaling={false} style={tw`text-[22px] leading-7`}>
               {emoji}
             </Text>
             {count > 0 && (
-              <Text variant="small" color="secondary" allowFontScaling={false}>
+              <Text
+                variant="small"
+                color="blue"
+                allowFontScaling={false}
+                style={tw`absolute bottom-0 right-0.5 min-w-4 overflow-hidden rounded-lg bg-blueTint px-1 text-center`}
+              >
                 {formatCount(count)}
               </Text>
             )}

@@ -25,7 +25,7 @@ export function PanelTabs({ tabs, active, note, onChange }: PanelTabsProps): Rea
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={tw`grow px-3.5`}
+        contentContainerStyle={tw`grow px-2.5`}
       >
         {tabs.map((tab) => (
           <Touchable
@@ -33,7 +33,7 @@ export function PanelTabs({ tabs, active, note, onChange }: PanelTabsProps): Rea
             role="tab"
             aria-selected={tab === active}
             onPress={() => onChange(tab)}
-            style={tw`grow items-center justify-end px-1`}
+            style={tw`grow items-center justify-end px-1.5`}
           >
             <View style={tw`gap-2.5 pt-3.5`}>
               <Text variant="label" color={tab === active ? 'blue' : 'secondary'}>

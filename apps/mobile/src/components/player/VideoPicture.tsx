@@ -10,19 +10,17 @@ import { useCastDevice } from '../../hooks/use-cast-device';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { Playback } from '../../stores/playback-store';
 import { tw } from '../../theme/tw';
-import { CaptionOverlay } from '../insights/CaptionOverlay';
 import { Output } from './Output';
 import { StageNotice } from './StageNotice';
 
 export interface VideoPictureProps {
   opened: OpenedRecording;
   playback: Playback;
-  isUnderControls: boolean;
 }
 
-/** The video with its captions: on the connected TV if there is one, and here otherwise. */
-export function VideoPicture({ opened, playback, isUnderControls }: VideoPictureProps): ReactNode {
-  const { title, captionsUrl, thumbnailUrl, insights } = opened;
+/** The video: on the connected TV if there is one, and here otherwise. */
+export function VideoPicture({ opened, playback }: VideoPictureProps): ReactNode {
+  const { title, captionsUrl, thumbnailUrl } = opened;
   const { t } = useTranslation();
   const { video, cast } = useRuntime().ports;
   const showsCaptions = useCaptionsSetting().isOn;
@@ -58,13 +56,6 @@ export function VideoPicture({ opened, playback, isUnderControls }: VideoPicture
       </Output>
       {isUntouched && thumbnailUrl !== null && (
         <Image source={{ uri: thumbnailUrl }} resizeMode="contain" style={tw`absolute inset-0`} />
-      )}
-      {showsCaptions && insights && (
-        <CaptionOverlay
-          transcript={insights.transcript}
-          playhead={playback}
-          raised={isUnderControls}
-        />
       )}
     </>
   );

@@ -14,10 +14,10 @@ import { Controls } from './Controls';
 import type { Facts } from './facts';
 import { Markers } from './Markers';
 import { NotReady } from './NotReady';
+import { Overlays } from './Overlays';
 import { Panel, type PanelProps } from './Panel';
 import { Picture } from './Picture';
 import { PictureFrame } from './PictureFrame';
-import { ReactionOverlay } from './ReactionOverlay';
 import { Scrubber } from './Scrubber';
 import { StageBar } from './StageBar';
 import { useFullScreen } from './use-full-screen';
@@ -44,6 +44,7 @@ export function Watch({ facts, opening, playback, action, ...panel }: WatchProps
   const fullScreen = useFullScreen(playback);
   const ready = opened?.playbackUrl ? opened : undefined;
   const video = ready?.kind === 'importPhoto' ? undefined : ready;
+  const transcript = opened?.insights?.transcript ?? [];
   const fills = isWide || fullScreen.isOn;
 
   function pressPicture(): void {
@@ -67,12 +68,7 @@ export function Watch({ facts, opening, playback, action, ...panel }: WatchProps
           </StageBar>
           <PictureFrame aspect={ready?.aspect ?? 'landscape'} fills={fills}>
             {ready ? (
-              <Picture
-                opened={ready}
-                playback={playback}
-                onPress={pressPicture}
-                isUnderControls={fullScreen.isOn && !fullScreen.hidesControls}
-              />
+              <Picture opened={ready} playback={playback} onPress={pressPicture} />
             ) : (
               <NotReady
                 status={facts.status}
@@ -80,7 +76,12 @@ export function Watch({ facts, opening, playback, action, ...panel }: WatchProps
                 opening={opening}
               />
             )}
-            <ReactionOverlay reactions={discussion.reactions} playback={playback} />
+            <Overlays
+              playback={playback}
+              transcript={transcript}
+              reactions={discussion.reactions}
+              fullScreen={fullScreen}
+            />
           </PictureFrame>
           {video && (
             <StageBar edge="bottom" fullScreen={fullScreen}>
@@ -89,7 +90,7 @@ export function Watch({ facts, opening, playback, action, ...panel }: WatchProps
               </Scrubber>
               <Controls
                 playback={playback}
-                hasCaptions={Boolean(video.insights?.transcript.length)}
+                hasCaptions={transcript.length > 0}
                 isFullScreen={fullScreen.isOn}
                 onToggleFullScreen={fullScreen.toggle}
               />

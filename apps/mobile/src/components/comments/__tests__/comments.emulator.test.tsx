@@ -1,4 +1,5 @@
 import { commentsOf, reactionsOf } from '@showfinch/functions/src/core/collections';
+import { DeviceEventEmitter } from 'react-native';
 import { aComment, aReaction } from '../../../../../../dev/testing/activity';
 import { aPhoneWatching } from '../../../../../../dev/testing/app/watching';
 import { localServer } from '../../../../../../dev/testing/server';
@@ -102,6 +103,16 @@ test('leaving with an unsent comment asks first, also from another tab', async (
   await phone.tap('Back');
 
   expect(await phone.see('Discard your comment?')).toBeOnTheScreen();
+});
+
+test('with the keyboard open, the tabs make room for the comment', async () => {
+  const { phone } = await aMemberAt42();
+  await phone.type('Comment at 0:42', 'Half a thought');
+
+  DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 508, height: 336 } });
+
+  await phone.seeNo('Comments');
+  expect(phone.view.getByRole('button', { name: 'Send' })).toBeEnabled();
 });
 
 test('a double tap on an emoji is one reaction and no error', async () => {

@@ -1,7 +1,13 @@
 import { recordings } from '@showfinch/functions/src/core/collections';
+import {
+  aCreatorsPhone,
+  aVideoFile,
+  importFrom,
+} from '../../../../../../dev/testing/app/capture-steps';
 import { aPhoneAt, aPhoneWatching, detailLink } from '../../../../../../dev/testing/app/watching';
 import { localServer } from '../../../../../../dev/testing/server';
 import { aTeamVideo } from '../../../../../../dev/testing/team-video';
+import { waitFor } from '../../../../../../dev/testing/wait-for';
 
 const { db } = localServer();
 
@@ -73,6 +79,38 @@ test('Delete removes the recording and returns to the Library', async () => {
 
   await phone.see('No recordings yet');
   expect((await document.get()).exists).toBe(false);
+});
+
+test('a take that the server does not know yet can be deleted offline', async () => {
+  const phone = await aCreatorsPhone();
+  await phone.see('No recordings yet');
+  phone.ports.network.setOnline(false);
+  await importFrom(phone, 'Files', [await aVideoFile('Standup.mp4')]);
+  await phone.tap(/^Standup/);
+  await phone.see(/^Your link will appear/);
+
+  await phone.tap('Delete');
+  await phone.tap('Delete recording');
+
+  expect(await phone.see('No recordings yet')).toBeOnTheScreen();
+});
+
+test('Retry sends a failed upload again', async () => {
+  const phone = await aCreatorsPhone();
+  const put = jest
+    .spyOn(phone.ports.files, 'put')
+    .mockRejectedValue(new Error('The store is down'));
+  await importFrom(phone, 'Files', [await aVideoFile('Standup.mp4')]);
+  await phone.tap(/^Standup/);
+  await waitFor(async () => {
+    await phone.ports.clock.advance(4000);
+    return phone.texts.includes('Retry');
+  });
+  put.mockRestore();
+
+  await phone.tap('Retry');
+
+  expect(await phone.see('Position')).toBeOnTheScreen();
 });
 
 test('a teammate’s recording opens in the Player instead', async () => {
