@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import {
   MediaPlayerIdleReason,
   MediaPlayerState,
@@ -28,30 +28,48 @@ export function CastReceiver(props: ReceiverProps): null {
   const [isLoaded, setIsLoaded] = useState(false);
   const loadedClient = isLoaded ? client : null;
 
-  function load(startMs: number): void {
+  // Only a difference is passed on, either way. Echoing each other, app and TV would never settle.
+  const isPausedOnTv = useRef(isPaused);
+  const latestLoad = useRef<Promise<void>>(null);
+
+  async function load(startMs: number): Promise<void> {
+    if (!client) return;
     setIsLoaded(false);
-    client?.loadMedia(loadRequest(props, startMs)).then(() => {
+    isPausedOnTv.current = isPaused;
+    const loading = client.loadMedia(loadRequest(props, startMs));
+    latestLoad.current = loading;
+    try {
+      await loading;
       setIsLoaded(true);
       events.onBuffering(false);
-    }, events.onError);
+    } catch {
+      // A load also fails when a later one replaces it.
+      if (latestLoad.current === loading) events.onError();
+    }
+  }
+
+  function hearPaused(isPausedNow: boolean): void {
+    if (isPausedNow === isPausedOnTv.current) return;
+    isPausedOnTv.current = isPausedNow;
+    events.onPausedChange(isPausedNow);
   }
 
   useImperativeHandle(ref, () => ({
     seek(positionMs) {
       // A receiver lets go of a video that has ended.
       if (loadedClient) loadedClient.seek({ position: positionMs / 1000 }).catch(ignore);
-      else load(positionMs);
+      else void load(positionMs);
     },
   }));
 
-  const loadSource = useEffectEvent(() => load(source.startMs));
+  const loadSource = useEffectEvent(() => void load(source.startMs));
   useEffect(() => loadSource(), [client, source]);
   useEffect(() => () => void client?.stop().catch(ignore), [client]);
 
   const report = useEffectEvent(({ playerState, idleReason }: MediaStatus) => {
     events.onBuffering(playerState === MediaPlayerState.BUFFERING);
-    if (playerState === MediaPlayerState.PLAYING) events.onPausedChange(false);
-    if (playerState === MediaPlayerState.PAUSED) events.onPausedChange(true);
+    if (playerState === MediaPlayerState.PLAYING) hearPaused(false);
+    if (playerState === MediaPlayerState.PAUSED) hearPaused(true);
     if (playerState !== MediaPlayerState.IDLE) return;
     if (idleReason === MediaPlayerIdleReason.ERROR) events.onError();
     if (
@@ -72,6 +90,7 @@ export function CastReceiver(props: ReceiverProps): null {
   }, [loadedClient, events]);
 
   useEffect(() => {
+    if (isPaused === isPausedOnTv.current) return;
     (isPaused ? loadedClient?.pause() : loadedClient?.play())?.catch(ignore);
   }, [loadedClient, isPaused]);
 

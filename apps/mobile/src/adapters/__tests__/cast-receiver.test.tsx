@@ -71,6 +71,15 @@ test('a pause from the TV’s remote reaches the app', async () => {
   expect(events.onPausedChange).toHaveBeenCalledWith(true);
 });
 
+test('a status sent before the TV heard of a pause does not undo it', async () => {
+  const { events, change, report } = await aLoadedReceiver();
+  await change({ isPaused: true });
+
+  await report({ playerState: 'playing' });
+
+  expect(events.onPausedChange).not.toHaveBeenCalled();
+});
+
 test('a seek after the end loads the video again', async () => {
   const { client, ref, report } = await aLoadedReceiver();
   await report({ playerState: 'idle', idleReason: 'finished' });
