@@ -11,8 +11,8 @@ import { STRIP_HEIGHT } from './Frames';
 import { lengthOf } from './ranges';
 import { boxOf, shows, timeAt, xOf, type Viewport } from './viewport';
 
-/** The room beside the timeline, which a handle at its very end stands in. */
-export const GUTTER = 32;
+/** The room beside the timeline. It keeps the handles clear of Android's swipe from the edge. */
+export const GUTTER = 40;
 
 const HANDLE_WIDTH = 44;
 const STEPS_PER_VIEW = 60;

@@ -57,7 +57,7 @@ test('after cutting 10–20 s, a comment at 0:42 shows at 0:32', async () => {
 
 test('dragging a handle trims, and the length follows', async () => {
   const { phone } = await anEditor();
-  const halfTheTimeline = 163;
+  const halfTheTimeline = 155;
 
   fireGestureHandler(getByGestureTestId('trim-endMs'), [
     { translationX: 0 },

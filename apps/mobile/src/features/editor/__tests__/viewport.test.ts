@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { SHORTEST_VIEW_MS, shows, ticksOf, timeAt, viewAround, xOf } from '../viewport';
 
 const HALF_HOUR = 1_800_000;
-const SMALL_PHONE = 256;
+const SMALL_PHONE = 240;
 
 const moment = fc.integer({ min: 0, max: HALF_HOUR });
 const aView = (centreMs: number, lengthMs: number) => ({
