@@ -1,7 +1,7 @@
 import { Stopwatch } from '@showfinch/mobile/src/capture/stopwatch';
 import type { Clock } from '@showfinch/mobile/src/ports/clock';
 import type { Bytes, FakeFiles } from './files';
-import { closedFile, openFile, unpatched, type Footage } from './footage';
+import { closedFile, flushedBytes, unpatched, type Footage } from './footage';
 
 export interface Shot {
   kind: 'camera' | 'screen';
@@ -32,10 +32,10 @@ export class FileWriter {
     onSecond: (hasRoom: boolean) => void | Promise<void>,
   ) {
     studio.files.write(job.path, new Uint8Array());
-    this.stopwatch = new Stopwatch(studio.clock, async () => {
-      const file = openFile(job.footage, this.stopwatch.elapsedMs);
-      await onSecond(this.write(job.patchesHeader ? unpatched(job.footage, file) : file));
-    });
+    const draft = job.patchesHeader ? unpatched(job.footage) : job.footage.bytes;
+    this.stopwatch = new Stopwatch(studio.clock, async () =>
+      onSecond(this.write(draft.subarray(0, flushedBytes(job.footage, this.stopwatch.elapsedMs)))),
+    );
     this.stopwatch.run();
   }
 

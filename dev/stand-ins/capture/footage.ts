@@ -17,21 +17,21 @@ interface Box {
   end: number;
 }
 
-/** As much of the footage as a writer has flushed after `elapsedMs`. */
-export function openFile({ bytes, durationMs }: Footage, elapsedMs: number): Bytes {
+/** How much of the footage a writer has flushed after `elapsedMs`. */
+export function flushedBytes({ bytes, durationMs }: Footage, elapsedMs: number): number {
   const media = boxesOf(bytes, 'mdat');
   const end = isFragmented(bytes)
     ? media.slice(0, Math.floor(elapsedMs / FRAGMENT_MS)).at(-1)?.end
     : (media[0]?.end ?? 0) * Math.min(1, elapsedMs / durationMs);
-  return bytes.subarray(0, end ?? 0);
+  return Math.floor(end ?? 0);
 }
 
-/** The open file as a camera has it: one field of the header is filled in only when it closes. */
-export function unpatched({ bytes }: Footage, file: Bytes): Bytes {
+/** The footage as a camera first writes it: one field of its header is filled in only at Stop. */
+export function unpatched({ bytes }: Footage): Bytes {
   const mediaLength = boxesOf(bytes, 'mdat')[0]?.start ?? 0;
   const modificationTime = (boxesOf(bytes, 'moov')[0]?.start ?? 0) + 24;
   const field = isFragmented(bytes) ? modificationTime : mediaLength;
-  return new Uint8Array(file).fill(1, field, field + 4);
+  return new Uint8Array(bytes).fill(1, field, field + 4);
 }
 
 /** The file of a take that was stopped after `elapsedMs`. */
