@@ -67,6 +67,8 @@ export class OpenCamera {
       },
     ]);
     await session.start();
+    // Android announces no start when the same camera was still open.
+    if (session.isRunning) onStatus('ready');
   }
 
   async close(): Promise<void> {

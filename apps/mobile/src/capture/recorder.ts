@@ -71,6 +71,7 @@ export class Recorder {
     const take = this.goLive(newRecordingId(), mode);
     try {
       await take.announce();
+      if (take.state.phase === 'stopping') return this.end(take.id, null);
       if (mode === 'camera') return await this.startCamera(take, facing);
       const begun = await this.ports.screenRecorder.start({ recordingId: take.id, withMicrophone });
       if (!begun) this.end(take.id, null);
@@ -105,6 +106,7 @@ export class Recorder {
     try {
       this.enqueue({ id: take.id, kind: 'camera', createdAt: this.ports.clock.now(), ...file });
     } finally {
+      // Also when the account has just signed out, so that the camera is stopped.
       take.begin(writer);
     }
     void closed.then(async () => this.end(take.id, await this.whyCameraEnded(take)));

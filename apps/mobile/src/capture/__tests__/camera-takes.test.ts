@@ -128,3 +128,9 @@ test('a double tap on Start makes one take', async () => {
   await Promise.all([rig.record(), rig.record()]);
   expect(rig.store.recordings.size).toBe(1);
 });
+
+test('Stop before the camera has started leaves no empty recording', async () => {
+  const rig = await new CaptureRig().launch();
+  await Promise.all([rig.record(), rig.stop()]);
+  expect([rig.store.calls, rig.recorder.store.getState().live]).toEqual([[], null]);
+});

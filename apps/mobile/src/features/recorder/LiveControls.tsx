@@ -22,6 +22,8 @@ export function LiveControls({ live, onDiscard }: LiveControlsProps): ReactNode 
   const { recorder, ports } = useRuntime();
   const toast = useToast();
   const isPaused = live.phase === 'paused';
+  // Stop withdraws the system's prompt. On a camera that is starting it would be a double tap.
+  const isPrompting = live.kind === 'screen' && live.phase === 'starting';
   const disabled = live.phase === 'starting' || live.phase === 'stopping';
 
   function togglePause(): void {
@@ -36,7 +38,7 @@ export function LiveControls({ live, onDiscard }: LiveControlsProps): ReactNode 
       </View>
       <ShutterRow
         action="stop"
-        disabled={live.phase === 'stopping'}
+        disabled={disabled && !isPrompting}
         onPress={() => recorder.stop()}
         before={{ icon: Trash, label: t('recorder.discard.action'), disabled, onPress: onDiscard }}
         after={
