@@ -61,6 +61,12 @@ test('sound that starts after the picture keeps its time in the video', async ()
   expect(first.startMs).toEqual(near(speech.lines[0].startMs + 5000));
 });
 
+test('a very quiet voice is heard', async () => {
+  const quiet = await makeMedia('mp4', ['-i', speech.path, '-af', 'volume=-40dB']);
+
+  expect(textsOf(await transcribe(quiet, null))).toEqual(SENTENCES);
+});
+
 test.each([
   ['silence', 'anullsrc'],
   ['noise', 'anoisesrc=color=pink:seed=6'],

@@ -1,7 +1,7 @@
 import type { TranscriptLine } from '@showfinch/contracts';
 import { splitSentences } from '../text/language';
 import { FRAME_MS, type Frame } from './frames';
-import { framesIn, quietestPoint } from './utterances';
+import { aroundVoice, framesIn, quietestPoint } from './utterances';
 
 /** How far from its estimate the pause between two sentences is looked for. */
 const PAUSE_REACH = framesIn(800);
@@ -14,17 +14,19 @@ const STUCK_PHRASE = /(?<!\S)(\p{L}.{0,60}?)(?:[\s,.]+\1(?!\p{L})){4,}/giu;
  */
 export function linesOf(utterance: readonly Frame[], heard: string): TranscriptLine[] {
   const sentences = splitSentences(tidied(heard)).filter(hasWords);
-  const timeOf = (frame: number): number => (utterance[0]?.startMs ?? 0) + frame * FRAME_MS;
 
   let start = 0;
-  return sentences.map((text, index) => {
+  return sentences.flatMap((text, index) => {
     const framesLeft = utterance.length - start;
     const length = Math.round((framesLeft * text.length) / sentences.slice(index).join('').length);
     const reach = Math.floor(Math.min(PAUSE_REACH, length / 2, (framesLeft - length) / 2));
     const end = quietestPoint(utterance, start + length - reach, start + length + reach);
-    const line = { startMs: timeOf(start), endMs: timeOf(end), text };
+    const spoken = aroundVoice(utterance.slice(start, end));
+    const startMs = spoken[0]?.startMs;
     start = end;
-    return line;
+    return startMs === undefined
+      ? []
+      : { startMs, endMs: startMs + spoken.length * FRAME_MS, text };
   });
 }
 

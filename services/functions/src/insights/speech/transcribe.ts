@@ -5,50 +5,62 @@ import { linesOf } from './lines';
 import { recognise } from './recogniser';
 import { framesIn, PADDING, utterancesOf } from './utterances';
 
-/** The share of a voice that must be clear speech. Given music, the model would invent words. */
-const CLEAR_SHARE = 0.4;
 /** The model mishears a word at the very edge of its input, where a cut may leave one. */
 const SILENT_MARGIN = framesIn(200);
+/** An unclear voice this near to clear speech is a shout or a murmur. Further off, it is music. */
+const NEAR_SPEECH_MS = 10_000;
 
 /** What is said in a video, by its path or URL. The sound is streamed, so length costs no memory. */
 export async function transcribe(
   source: string,
   modelFolder: string | null,
 ): Promise<TranscriptLine[]> {
-  const sound = streamOutput('ffmpeg', [
-    mediaInput(source),
-    // Silence fills a late start or a gap, so that a sample's place is its time in the video.
-    ['-vn', '-af', 'aresample=async=1:first_pts=0'],
-    ['-ac', 1, '-ar', SAMPLE_RATE, '-f', 'f32le', '-'],
-  ]);
-
-  const transcript: TranscriptLine[] = [];
-  for await (const utterance of utterancesOf(framesOf(sound))) {
-    if (!isSpeech(utterance)) continue;
-    // Now and then the model hears nothing in speech that has silence around it.
-    const text =
-      (await recognise(samplesOf(utterance, SILENT_MARGIN), modelFolder)) ||
-      (await recognise(samplesOf(withoutPadding(utterance), 0), modelFolder));
-    // It also closes its input with a full stop, even where we cut while the voice went on.
-    const previous = transcript.at(-1);
+  const heard: TranscriptLine[] = [];
+  const clear: TranscriptLine[] = [];
+  for await (const utterance of utterancesOf(framesOf(soundOf(source)))) {
+    // The model closes its input with a full stop, even where we cut while the voice went on.
+    const previous = heard.at(-1);
     if (previous && utterance[0]?.hasVoice) previous.text = previous.text.replace(/\.+$/, '');
-    transcript.push(...linesOf(utterance, text));
+
+    const lines = linesOf(utterance, await textOf(utterance, modelFolder));
+    heard.push(...lines);
+    if (isClearSpeech(utterance)) clear.push(...lines);
   }
-  return transcript;
+  return heard.filter((line) => clear.some((other) => gapBetween(line, other) < NEAR_SPEECH_MS));
 }
 
-function isSpeech(utterance: readonly Frame[]): boolean {
-  const voiced = utterance.filter(({ hasVoice }) => hasVoice);
-  const clear = voiced.filter(({ hasClearSpeech }) => hasClearSpeech);
-  return clear.length > voiced.length * CLEAR_SHARE;
+function soundOf(source: string): AsyncIterable<Buffer> {
+  const filters = [
+    // Silence fills a late start or a gap, so that a sample's place is its time in the video.
+    `aresample=${SAMPLE_RATE}:async=1:first_pts=0`,
+    // Turns up a voice that is far from the microphone, which the detector would doubt.
+    'dynaudnorm=gausssize=11:altboundary=1',
+  ];
+  return streamOutput('ffmpeg', [
+    mediaInput(source),
+    ['-vn', '-af', filters.join(','), '-ac', 1, '-f', 'f32le', '-'],
+  ]);
 }
 
-function withoutPadding(utterance: readonly Frame[]): readonly Frame[] {
-  return utterance.length > 3 * PADDING ? utterance.slice(PADDING, -PADDING) : utterance;
+async function textOf(utterance: readonly Frame[], modelFolder: string | null): Promise<string> {
+  const text = await recognise(samplesOf(utterance, SILENT_MARGIN), modelFolder);
+  if (text || !isClearSpeech(utterance)) return text;
+  // Now and then the model hears nothing in speech that has silence around it.
+  const unpadded = utterance.length > 3 * PADDING ? utterance.slice(PADDING, -PADDING) : utterance;
+  return recognise(samplesOf(unpadded, 0), modelFolder);
 }
 
 function samplesOf(frames: readonly Frame[], margin: number): Float32Array {
   const samples = new Float32Array((margin + frames.length + margin) * FRAME_SAMPLES);
   frames.forEach((frame, index) => samples.set(frame.samples, (margin + index) * FRAME_SAMPLES));
   return samples;
+}
+
+function isClearSpeech(utterance: readonly Frame[]): boolean {
+  const voiced = utterance.filter(({ hasVoice }) => hasVoice);
+  return voiced.filter(({ hasClearSpeech }) => hasClearSpeech).length > voiced.length / 2;
+}
+
+function gapBetween(a: TranscriptLine, b: TranscriptLine): number {
+  return Math.max(a.startMs - b.endMs, b.startMs - a.endMs);
 }

@@ -6,10 +6,9 @@ export const framesIn = (ms: number): number => Math.round(ms / FRAME_MS);
 export const PADDING = framesIn(300);
 const LEAD_IN = PADDING + framesIn(DETECTION_DELAY_MS);
 /** The model hears better with context, so a pause shorter than this ends nothing. */
-const ENDING_PAUSE = framesIn(1200);
+const ENDING_PAUSE = framesIn(2000);
 /** On more sound than this, the model starts to invent words. */
 const LONGEST = framesIn(8000);
-const SHORTEST_CUT = framesIn(2000);
 /** Quiet is judged over this much on each side, so a real pause beats the gap inside a word. */
 const QUIET_REACH = framesIn(200);
 
@@ -25,10 +24,17 @@ export async function* utterancesOf(frames: AsyncIterable<Frame>): AsyncGenerato
     } else if (held.length - voiceEnd() >= ENDING_PAUSE) {
       yield held.splice(0, voiceEnd() + PADDING);
     } else if (held.length >= LONGEST) {
-      yield held.splice(0, quietestPoint(held, SHORTEST_CUT, LONGEST - QUIET_REACH));
+      yield held.splice(0, quietestPoint(held, LONGEST / 2, LONGEST - QUIET_REACH));
     }
   }
-  if (voiceEnd() > 0) yield held.slice(0, voiceEnd() + PADDING);
+  if (voiceEnd() > 0) yield aroundVoice(held);
+}
+
+/** The frames without the quiet before and after their voice. With no voice, all of them. */
+export function aroundVoice(frames: Frame[]): Frame[] {
+  const first = frames.findIndex(({ hasVoice }) => hasVoice);
+  const last = frames.findLastIndex(({ hasVoice }) => hasVoice);
+  return first === -1 ? frames : frames.slice(Math.max(0, first - LEAD_IN), last + 1 + PADDING);
 }
 
 /** The index, between `first` and `last`, around which the sound is quietest. */
