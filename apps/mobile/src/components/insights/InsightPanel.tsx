@@ -86,7 +86,7 @@ function Transcript({ insights: { transcript }, ...player }: TabProps): ReactNod
     <>
       <Touchable
         onPress={() => copy(asPlainText(transcript), t('insights.copied'))}
-        style={tw`mx-5 flex-row items-center gap-1.5 self-end px-3`}
+        style={tw`-mt-2 flex-row items-center justify-end gap-1.5 border-b border-line px-8`}
       >
         <Icon icon={Copy} color="blue" size={16} />
         <Text variant="label" color="blue">

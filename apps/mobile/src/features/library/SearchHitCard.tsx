@@ -19,7 +19,7 @@ export function SearchHitCard({ recording, line }: SearchHit): ReactNode {
       <Card style={tw`gap-2 p-2`}>
         <View style={tw`flex-row items-center gap-3`}>
           <Thumbnail recording={recording} style={tw`h-16 w-22`} />
-          <View style={tw`flex-1 gap-0.5`}>
+          <View style={tw`flex-1 items-start gap-0.5`}>
             <Text variant="row" numberOfLines={2}>
               {recording.title}
             </Text>
