@@ -18,7 +18,6 @@ import signIn from './locales/en/signIn.json';
 import stats from './locales/en/stats.json';
 import team from './locales/en/team.json';
 import transfer from './locales/en/transfer.json';
-import uploads from './locales/en/uploads.json';
 
 export const english = {
   comments,
@@ -41,5 +40,4 @@ export const english = {
   stats,
   team,
   transfer,
-  uploads,
 };
