@@ -39,7 +39,7 @@ async function prepare(step: Step): Promise<void> {
 async function prepareByContent(step: Step, file: string): Promise<void> {
   const video = await probeVideo(file);
   const isVideo = typeof video === 'object';
-  if (isVideo && !video.isOneFrame) return prepareVideo(step, file, video);
+  if (isVideo && !video.isOneFrame) return prepareVideo(step, video);
 
   const { readImageHeader, storePhoto, writeAsGif } = await import('./photo');
   const image = await readImageHeader(file);
@@ -49,7 +49,7 @@ async function prepareByContent(step: Step, file: string): Promise<void> {
     return prepareByContent(step, gif);
   }
   if (image) return publishPhoto(step, await storePhoto(step.workspace, file, image));
-  if (isVideo) return prepareVideo(step, file, video);
+  if (isVideo) return prepareVideo(step, video);
   throw new UnusableFile(video);
 }
 

@@ -9,6 +9,7 @@ const MISSING_SECONDS_WHEN_CUT_SHORT = 0.5;
 
 /** A file with a moving picture. Its times are the file's own. */
 export interface Video {
+  file: string;
   picture: Track;
   /** The tracks that play together, such as a screen's sound and the microphone. */
   sounds: Track[];
@@ -33,7 +34,7 @@ export async function probeVideo(file: string): Promise<Video | FailureReason> {
       return timing && timing.endSeconds >= timing.startSeconds ? { ...track, ...timing } : [];
     });
     const picture = playedTracks(timed.filter(isPicture))[0];
-    if (picture?.width) return videoOf(picture, playedTracks(timed.filter(isSound)));
+    if (picture?.width) return videoOf(file, picture, playedTracks(timed.filter(isSound)));
     return tracks.some(isSound) && !tracks.some(isPicture) ? 'soundOnly' : 'damagedFile';
   } catch (error) {
     if (error instanceof RejectedInput) return reasonFor(error);
@@ -47,7 +48,7 @@ function playedTracks(tracks: TimedTrack[]): TimedTrack[] {
   return enabled.length > 0 ? enabled : tracks.slice(0, 1);
 }
 
-function videoOf(picture: TimedTrack, sounds: TimedTrack[]): Video {
+function videoOf(file: string, picture: TimedTrack, sounds: TimedTrack[]): Video {
   const earlier = sounds
     .map((sound) => sound.startSeconds)
     .filter((start) => start < picture.startSeconds - SOUND_PADDING_SECONDS);
@@ -58,6 +59,7 @@ function videoOf(picture: TimedTrack, sounds: TimedTrack[]): Video {
   const endSeconds = Math.max(picture.endSeconds, ...later);
   const missingSeconds = Number(picture.duration) - (picture.endSeconds - picture.startSeconds);
   return {
+    file,
     picture,
     sounds,
     startSeconds,

@@ -3,8 +3,8 @@ import { SERVED_MP4 } from './encoding';
 import type { Video } from './probe';
 import { isHdr } from './tracks';
 
-/** H.264's notes to the player (SEI), where some cameras write their position. */
-const SIDE_NOTES_UNIT = 6;
+/** Drops H.264's side notes (SEI), where some dashcams, drones and camcorders write their position. */
+const WITHOUT_SIDE_NOTES = ['-bsf:v', 'filter_units=remove_types=6'];
 
 export function playsEverywhere({ picture, sounds, hasHiddenFrames }: Video): boolean {
   return (
@@ -18,11 +18,16 @@ export function playsEverywhere({ picture, sounds, hasHiddenFrames }: Video): bo
 }
 
 /** Moves the picture and sound into an ordinary MP4, without decoding them. */
-export async function writeQuickCopy(file: string, video: Video, output: string): Promise<void> {
+export async function writeQuickCopy(
+  video: Video,
+  output: string,
+  { isImport }: { isImport: boolean },
+): Promise<void> {
   await ffmpeg([
-    mediaInput(file),
+    mediaInput(video.file),
     [video.picture, ...video.sounds].map(({ index }) => ['-map', `0:${index}`]),
-    ['-c', 'copy', '-bsf:v', `filter_units=remove_types=${SIDE_NOTES_UNIT}`],
-    [SERVED_MP4, output],
+    // The filter triples the copy's time, and the app's own recorders write no position.
+    isImport ? WITHOUT_SIDE_NOTES : [],
+    ['-c', 'copy', SERVED_MP4, output],
   ]);
 }
