@@ -9,6 +9,8 @@ export const SIZES = {
   /** Walks a whole library or organization. */
   bulk: { memory: '512MiB', cpu: 1, concurrency: 20, timeoutSeconds: 540 },
   speech: { memory: '2GiB', cpu: 2, concurrency: 1, timeoutSeconds: 540 },
+  /** Reads a video from the store while its owner waits in the Editor. */
+  editor: { memory: '2GiB', cpu: 4, concurrency: 2, timeoutSeconds: 540 },
   /** Temporary files count as memory, and a 4 GiB upload stands there beside its copy. */
   media: { memory: '16GiB', cpu: 4, concurrency: 1, timeoutSeconds: 540 },
 } as const;

@@ -10,8 +10,8 @@ export function editFunctions(define: Definer): CloudFunctions {
   return {
     saveEdit: define.callable<'saveEdit'>(saveEditSchema, saveEdit),
     restoreOriginal: define.callable<'restoreOriginal'>(versionRequestSchema, restoreOriginal),
-    getFilmstrip: define.callable<'getFilmstrip'>(versionRequestSchema, getFilmstrip, 'speech'),
-    findSilences: define.callable<'findSilences'>(versionRequestSchema, findSilences, 'speech'),
+    getFilmstrip: define.callable<'getFilmstrip'>(versionRequestSchema, getFilmstrip, 'editor'),
+    findSilences: define.callable<'findSilences'>(versionRequestSchema, findSilences, 'editor'),
     applyEdit: define.task(applyEdit, 'media'),
     sweepEdits: define.scheduled('every 15 minutes', sweepEdits),
   };

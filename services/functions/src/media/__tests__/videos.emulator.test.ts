@@ -4,7 +4,7 @@ import { countFrom, makeMedia, makeVideo, readCounters } from '../../../../../de
 import { download, readImageCounter, statusOf } from '../../../../../dev/testing/video-checks';
 import { sweepRetiredFiles } from '../retired-files';
 
-describe('an H.264 take with a location in its tags and inside its picture', () => {
+describe('an H.264 import with a location in its tags and inside its picture', () => {
   const LOCATION = '+51.4769-000.0005/';
   let upload;
   let quick;
@@ -16,7 +16,7 @@ describe('an H.264 take with a location in its tags and inside its picture', () 
       ['-bsf:v', `h264_metadata=sei_user_data=${'0'.repeat(32)}+${LOCATION}`],
     ];
     const file = await makeVideo({ container: 'mov', output });
-    upload = await aCompletedUpload({ kind: 'camera', file });
+    upload = await aCompletedUpload({ file });
     await upload.runNextTask();
     quick = await upload.open();
     await upload.runAllTasks();
@@ -37,7 +37,6 @@ describe('an H.264 take with a location in its tags and inside its picture', () 
       masterReady: true,
       version: 1,
       durationMs: 2000,
-      kind: 'camera',
     });
   });
 
@@ -117,7 +116,7 @@ test.each([
 
   const upload = await aProcessedUpload({ kind: 'screen', file });
 
-  expect(await upload.open()).toMatchObject({ masterReady: true, partial: false });
+  expect(await upload.open()).toMatchObject({ kind: 'screen', masterReady: true, partial: false });
   expect((await upload.playedCounters()).slice(0, 120)).toEqual(countFrom(0, 120));
 });
 
