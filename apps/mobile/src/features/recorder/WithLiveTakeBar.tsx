@@ -26,7 +26,8 @@ export function WithLiveTakeBar({ children }: { children: ReactNode }): ReactNod
   // No player may stay mounted under the Recorder: on iOS it would take the microphone away.
   const goToRecorder = (): void => {
     navigation.navigate('Tabs', undefined, { pop: true });
-    navigation.navigate('Recorder');
+    // An editor with unsaved changes stays, and asks first.
+    if (navigation.getRootState()?.routes.length === 1) navigation.navigate('Recorder');
   };
 
   return (

@@ -152,6 +152,19 @@ test('a bar leads back to a screen take from other screens', async () => {
   expect(await phone.see('Your screen is being recorded')).toBeOnTheScreen();
 });
 
+test('the way back leaves no screen with a player under the Recorder', async () => {
+  const phone = await aCreatorsPhone();
+  await openRecorder(phone, 'Screen');
+  const id = await recordFor(phone, 1);
+  phone.ports.links.open(`showfinch://recording/${id}`);
+  await phone.see('Delete');
+
+  await phone.tap('Back to the recorder');
+  await phone.tap('Leave the recorder');
+
+  expect(await phone.see('New recording')).toBeOnTheScreen();
+});
+
 test("a broadcast's Stop opens Detail from a cold start", async () => {
   const phone = await aCreatorsPhone();
   const { screenRecorder, files, links } = phone.ports;
