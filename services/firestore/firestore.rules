@@ -47,7 +47,9 @@ service cloud.firestore {
     }
 
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength && !value.matches('[\\s\\p{Z}]*');
+      return value is string
+        && value.size() <= maxLength
+        && !value.matches('[\\p{Z}\\p{Cc}\\p{Cf}]*');
     }
 
     function isName(value) {

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { idSchema } from './fields';
+import { idSchema, optional } from './fields';
 import { recordingIdSchema, type Recording } from './recordings';
 import { openRecordingSchema } from './sharing';
 import type { LibraryContext } from './teams';
@@ -62,11 +62,6 @@ export interface ActivityApi {
   getRecordingStats(request: { recordingId: string }): Stats;
 }
 
-export const countViewSchema = openRecordingSchema.keys({ viewerId: idSchema });
-
-export const getStatsSchema = Joi.object({
-  orgId: idSchema.allow(null).required(),
-  spaceId: idSchema.allow(null).required(),
-});
+export const countViewSchema = openRecordingSchema.keys({ viewerId: optional(idSchema) });
 
 export const getRecordingStatsSchema = Joi.object({ recordingId: recordingIdSchema.required() });

@@ -1,5 +1,4 @@
-import Joi from 'joi';
-import { refusedAs } from './fields';
+import { refusedAs, textSchema } from './fields';
 
 export const MAX_COMMENT_LENGTH = 2000;
 export const REACTION_EMOJI = ['👍', '❤️', '😂', '🎉', '😮', '👀'] as const;
@@ -40,7 +39,4 @@ export function reactionId(userId: string, emoji: ReactionEmoji, timestampMs: nu
   return `${userId}_${emoji}_${Math.floor(timestampMs / 1000)}`;
 }
 
-export const commentBodySchema = refusedAs(
-  'invalidComment',
-  Joi.string().trim().max(MAX_COMMENT_LENGTH),
-);
+export const commentBodySchema = refusedAs('invalidComment', textSchema.max(MAX_COMMENT_LENGTH));

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { idSchema, refusedAs } from './fields';
+import { idSchema, lineSchema, optional, refusedAs } from './fields';
 import type { InsightsContent } from './insights';
 import { recordingIdSchema, type Recording, type Visibility } from './recordings';
 
@@ -63,7 +63,7 @@ export const shareSlugSchema = refusedAs(
 
 export const passwordSchema = refusedAs(
   'invalidPassword',
-  Joi.string().normalize('NFC').min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+  lineSchema.min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
 );
 
 export const openRecordingSchema = Joi.object({
@@ -77,9 +77,10 @@ export const signThumbnailsSchema = Joi.object({
 
 export const deleteRecordingSchema = Joi.object({ recordingId: recordingIdSchema.required() });
 
+/** It alone refuses an unknown field: a misspelt restriction must not pass for one that was set. */
 export const setSharingSchema = Joi.object({
   recordingId: recordingIdSchema.required(),
-  visibility: Joi.valid('public', 'private'),
+  visibility: optional(Joi.valid('public', 'private')),
   password: passwordSchema.allow(null),
   spaceId: idSchema.allow(null),
-});
+}).prefs({ stripUnknown: false });

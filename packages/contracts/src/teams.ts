@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import type { RefusalCode } from './errors';
-import { emailSchema, idSchema, nameSchema } from './fields';
+import { emailSchema, idSchema, nameSchema, optional } from './fields';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 export const MAX_INVITATIONS_AT_ONCE = 50;
@@ -50,6 +50,11 @@ export interface LibraryContext {
   orgId: string | null;
   spaceId: string | null;
 }
+
+export const libraryContextSchema = Joi.object({
+  orgId: idSchema.allow(null).default(null),
+  spaceId: idSchema.allow(null).default(null),
+});
 
 export function membershipId(orgId: string, uid: string): string {
   return `${orgId}_${uid}`;
@@ -102,5 +107,9 @@ export const teamSchemas: Record<keyof TeamsApi, Joi.Schema> = {
   inviteMembers: Joi.object({ orgId: id, emails }),
   withdrawInvitation: Joi.object({ invitationId: id }),
   answerInvitation: Joi.object({ invitationId: id, accept: Joi.boolean().required() }),
-  countSharedRecordings: Joi.object({ orgId: id, spaceId: idSchema, userId: idSchema }),
+  countSharedRecordings: Joi.object({
+    orgId: id,
+    spaceId: optional(idSchema),
+    userId: optional(idSchema),
+  }),
 };

@@ -19,6 +19,7 @@ test("nobody changes another's name", async () => {
 
 test.each([
   ['a blank name', { displayName: '  ' }],
+  ['an invisible name', { displayName: '\u200b\u2060\n' }],
   ['too long a name', { displayName: 'n'.repeat(MAX_NAME_LENGTH + 1) }],
   ['a name that is not text', { displayName: ['Sam'] }],
   ['another address', { email: 'invited@example.test' }],

@@ -1,4 +1,8 @@
-import { countViewSchema, getRecordingStatsSchema, getStatsSchema } from '@showfinch/contracts';
+import {
+  countViewSchema,
+  getRecordingStatsSchema,
+  libraryContextSchema,
+} from '@showfinch/contracts';
 import type { CloudFunctions, Definer } from '../core/define';
 import { followComment } from './follow-comment';
 import { followInvitation, followNewUser } from './follow-invitation';
@@ -10,7 +14,7 @@ import { countView } from './views';
 export function activityFunctions(define: Definer): CloudFunctions {
   return {
     countView: define.openCallable<'countView'>(countViewSchema, countView),
-    getStats: define.callable<'getStats'>(getStatsSchema, getStats),
+    getStats: define.callable<'getStats'>(libraryContextSchema, getStats),
     getRecordingStats: define.callable<'getRecordingStats'>(
       getRecordingStatsSchema,
       getRecordingStats,

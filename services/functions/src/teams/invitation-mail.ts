@@ -1,16 +1,12 @@
-import { INVITATION_LIFETIME_DAYS, type Invitation } from '@showfinch/contracts';
+import { INVITATION_LIFETIME_DAYS, oneLine, type Invitation } from '@showfinch/contracts';
 import type { Mail } from '../core/server';
-
-/** A line break in a name could otherwise pass for a line of ours. */
-function oneLine(name: string): string {
-  return name.replace(/[\s\p{Cc}]+/gu, ' ');
-}
 
 export function invitationMail({
   email,
   inviterName,
   orgName,
 }: Pick<Invitation, 'email' | 'inviterName' | 'orgName'>): Mail {
+  // A line break in a name could otherwise pass for a line of ours.
   const subject = `${oneLine(inviterName)} invited you to ${oneLine(orgName)} on Showfinch`;
   const paragraphs = [
     `${subject}, where teams share short video messages.`,
