@@ -1,5 +1,5 @@
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { eraseActivityOf } from '../activity/erase';
 import type { Caller } from '../core/caller';
@@ -25,12 +25,11 @@ const accountDeletions = (db: Firestore): Collection<{ email: string }> =>
 
 export async function deleteAccount(server: Server, { uid, email }: Caller): Promise<void> {
   const { db } = server;
-  await refuseOwnerOfTeam(db, uid);
-  await db
-    .batch()
-    .delete(users(db).doc(uid))
-    .set(accountDeletions(db).doc(uid), { email })
-    .commit();
+  // One transaction, so that nobody joins a team, or hands one over, between the check and the end.
+  await db.runTransaction(async (transaction) => {
+    await refuseOwnerOfTeam(db, transaction, uid);
+    transaction.delete(users(db).doc(uid)).set(accountDeletions(db).doc(uid), { email });
+  });
   await eraseAccount(server, uid, email).catch((error: unknown) =>
     logger.warn(`Left the remains of account ${uid} to the sweep`, error),
   );
@@ -49,11 +48,15 @@ export async function finishDeletionOf(server: Server, email: string): Promise<v
   for (const { id } of docs) await eraseAccount(server, id, email);
 }
 
-async function refuseOwnerOfTeam(db: Firestore, uid: string): Promise<void> {
-  const owned = await memberships(db).where('userId', '==', uid).where('role', '==', 'owner').get();
-  for (const membership of owned.docs) {
-    const others = await otherMembers(db, membership.data().orgId);
-    if (others.length > 0) throw new Refusal('ownsOrganization');
+async function refuseOwnerOfTeam(
+  db: Firestore,
+  transaction: Transaction,
+  uid: string,
+): Promise<void> {
+  const owned = memberships(db).where('userId', '==', uid).where('role', '==', 'owner');
+  for (const membership of (await transaction.get(owned)).docs) {
+    const others = await transaction.get(otherMembers(db, membership.data().orgId).limit(1));
+    if (!others.empty) throw new Refusal('ownsOrganization');
   }
 }
 

@@ -1,7 +1,9 @@
 import type { InboxItem, RecordingNews } from '@showfinch/contracts';
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { recordings, users, type Doc } from '../core/collections';
-import { membershipOf } from '../teams/membership';
+import { read } from '../core/read';
+import { roleOf } from '../sharing/access';
+import { isMember } from '../teams/membership';
 import { daysFromNow } from './days';
 import { itemAbout } from './inbox';
 
@@ -29,26 +31,24 @@ export async function tell(db: Firestore, readerId: string, news: News): Promise
 
   await db.runTransaction(async (transaction) => {
     const [earlier, source, recording, actor, reader] = await Promise.all([
-      transaction.get(itemRef).then((found) => found.data()),
-      transaction.get(subject).then((found) => found.data()),
-      transaction.get(recordings(db).doc(told.recordingId)).then((found) => found.data()),
-      transaction.get(users(db).doc(told.actorId)).then((found) => found.data()),
-      transaction.get(users(db).doc(readerId)).then((found) => found.data()),
+      read(itemRef, transaction),
+      read(subject, transaction),
+      read(recordings(db).doc(told.recordingId), transaction),
+      read(users(db).doc(told.actorId), transaction),
+      read(users(db).doc(readerId), transaction),
     ]);
     if (earlier && !replaces?.(earlier)) return;
     if (!source || source.deleted || !recording || !actor || !reader) return;
 
-    const isOwner = recording.ownerId === readerId;
-    if (!isOwner) {
-      if (!recording.orgId || !recording.spaceId) return;
-      if (!(await transaction.get(membershipOf(db, recording.orgId, readerId))).exists) return;
-    }
+    const inOrganization = await isMember(db, recording.orgId, readerId, transaction);
+    const role = roleOf(recording, readerId, inOrganization);
+    if (role === 'guest') return;
 
     transaction.set(itemRef, {
       ...told,
       actorName: actor.displayName,
       recordingTitle: recording.title,
-      orgId: isOwner ? null : recording.orgId,
+      orgId: role === 'owner' ? null : recording.orgId,
       read: false,
       createdAt: Timestamp.now(),
       expiresAt: daysFromNow(INBOX_DAYS),

@@ -1,5 +1,5 @@
 import type { Recording, RequestOf } from '@showfinch/contracts';
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { Caller } from '../core/caller';
 import { recordings, type Doc } from '../core/collections';
 import { Refusal } from '../core/refusal';
@@ -22,7 +22,7 @@ export async function setSharing(
   const changed = await db.runTransaction(async (transaction) => {
     const recording = await loadOwnedRecording(db, recordingId, uid, transaction);
     const change = {
-      ...(await placeIn(db, recording, spaceId)),
+      ...(await placeIn(db, transaction, recording, spaceId)),
       visibility: visibility ?? recording.visibility,
       hasPassword: password === undefined ? recording.hasPassword : password !== null,
       updatedAt: Timestamp.now(),
@@ -41,12 +41,13 @@ export async function setSharing(
 /** A folder belongs to one space, so a recording that moves leaves its folder. */
 async function placeIn(
   db: Firestore,
+  transaction: Transaction,
   recording: Doc<Recording>,
   spaceId: string | null | undefined,
 ): Promise<Partial<Pick<Recording, 'orgId' | 'spaceId' | 'folderId'>>> {
   if (spaceId === undefined || spaceId === recording.spaceId) return {};
   if (spaceId === null) return { spaceId, folderId: null };
-  const orgId = await orgOfJoinedSpace(db, spaceId, recording.ownerId);
+  const orgId = await orgOfJoinedSpace(db, spaceId, recording.ownerId, transaction);
   if (!orgId) throw new Refusal('notMember');
   return { orgId, spaceId, folderId: null };
 }

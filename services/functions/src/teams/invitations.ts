@@ -5,8 +5,9 @@ import {
   type ResponseOf,
 } from '@showfinch/contracts';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { daysFromNow } from '../activity/days';
 import type { Caller } from '../core/caller';
-import { invitations, memberships, organizations, type Doc } from '../core/collections';
+import { invitations, memberships, organizations, users, type Doc } from '../core/collections';
 import { sha256 } from '../core/digest';
 import { spend, type RateLimit } from '../core/rate-limit';
 import { Refusal } from '../core/refusal';
@@ -15,11 +16,10 @@ import { newMembership } from './found-organization';
 import { invitationMail } from './invitation-mail';
 import { membershipOf, requireOwner } from './membership';
 
-const DAY_SECONDS = 24 * 60 * 60;
 export const INVITATIONS: RateLimit = {
   name: 'invitations',
   uses: 100,
-  windowSeconds: DAY_SECONDS,
+  windowSeconds: 24 * 60 * 60,
 };
 
 /** Firestore removes an expired invitation up to a day late. */
@@ -69,10 +69,12 @@ async function invite(
 ): Promise<void> {
   await mailer.send(invitationMail(invitation));
   const ref = invitations(db).doc(sha256(`${invitation.orgId}:${invitation.email}`));
-  const expiresAt = Timestamp.fromMillis(
-    Date.now() + INVITATION_LIFETIME_DAYS * DAY_SECONDS * 1000,
-  );
-  await ref.set({ ...invitation, createdAt: Timestamp.now(), expiresAt });
+  const expiresAt = daysFromNow(INVITATION_LIFETIME_DAYS);
+  await db.runTransaction(async (transaction) => {
+    // A long list takes a while to mail, and the organization may have been deleted meanwhile.
+    await requireOwner(db, invitation.orgId, invitation.inviterId, transaction);
+    transaction.set(ref, { ...invitation, createdAt: Timestamp.now(), expiresAt });
+  });
 }
 
 async function withoutMembers(db: Firestore, orgId: string, emails: string[]): Promise<string[]> {
@@ -103,7 +105,9 @@ export function answerInvitation(
   return db.runTransaction(async (transaction) => {
     const invitation = (await transaction.get(ref)).data();
     if (invitation?.email !== caller.email || !isPending(invitation)) throw new Refusal('notFound');
-    const { orgId } = invitation;
+    const { orgId, inviterId } = invitation;
+    // Until an inviter's deletion is finished, their invitations lead to a team that is closing.
+    if (!(await transaction.get(users(db).doc(inviterId))).exists) throw new Refusal('notFound');
     const membership = await transaction.get(membershipOf(db, orgId, caller.uid));
     if (accept && !membership.exists) {
       transaction.create(membership.ref, newMembership(orgId, caller, 'member'));

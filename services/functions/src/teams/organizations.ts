@@ -1,8 +1,15 @@
-import type { RequestOf, ResponseOf } from '@showfinch/contracts';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Membership, RequestOf, ResponseOf } from '@showfinch/contracts';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { withdrawTeamItems } from '../activity/inbox';
 import type { Caller } from '../core/caller';
-import { invitations, memberships, organizations, spaces } from '../core/collections';
+import {
+  invitations,
+  memberships,
+  organizations,
+  spaces,
+  users,
+  type Doc,
+} from '../core/collections';
 import { Refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { deleteEach, writeEach } from '../core/write-each';
@@ -40,7 +47,9 @@ export function transferOrganization(
   return db.runTransaction(async (transaction) => {
     await requireOwner(db, orgId, uid, transaction);
     const successor = await transaction.get(membershipOf(db, orgId, userId));
-    if (!successor.exists) throw new Refusal('notFound');
+    // An account that is being deleted would take the organization with it.
+    const account = await transaction.get(users(db).doc(userId));
+    if (!successor.exists || !account.exists) throw new Refusal('notFound');
     transaction.update(membershipOf(db, orgId, uid), { role: 'member' });
     transaction.update(successor.ref, { role: 'owner' });
   });
@@ -64,7 +73,8 @@ export async function closeOrganization(
   await deleteEach(invitations(db).where('orgId', '==', orgId));
   const { docs: orgSpaces } = await spaces(db).where('orgId', '==', orgId).get();
   for (const { id } of orgSpaces) await closeSpace(db, orgId, id);
-  for (const userId of await otherMembers(db, orgId)) await endMembership(db, orgId, userId);
+  const { docs: others } = await otherMembers(db, orgId).get();
+  for (const member of others) await endMembership(db, orgId, member.data().userId);
   await withdrawTeamItems(db, orgId, ownerId);
   await endSharing(db, { orgId }, () =>
     db
@@ -75,8 +85,7 @@ export async function closeOrganization(
   );
 }
 
-/** The ids of everyone in an organization but its owner. */
-export async function otherMembers(db: Firestore, orgId: string): Promise<string[]> {
-  const others = memberships(db).where('orgId', '==', orgId).where('role', '==', 'member');
-  return (await others.get()).docs.map((membership) => membership.data().userId);
+/** Everyone in an organization but its owner. */
+export function otherMembers(db: Firestore, orgId: string): Query<Doc<Membership>> {
+  return memberships(db).where('orgId', '==', orgId).where('role', '==', 'member');
 }

@@ -5,7 +5,7 @@ import { aTeam } from '../../../../../dev/testing/builders';
 import { mailTo } from '../../../../../dev/testing/mail';
 import { callOn, isolatedServer } from '../../../../../dev/testing/server';
 import { aUser, uniqueEmail } from '../../../../../dev/testing/users';
-import { invitations } from '../../core/collections';
+import { invitations, users } from '../../core/collections';
 import { spend } from '../../core/rate-limit';
 import { Refusal } from '../../core/refusal';
 import { INVITATIONS } from '../invitations';
@@ -140,4 +140,20 @@ test('a mail server that is down costs none of the allowance', async () => {
   await invite([guest.email]);
 
   expect(await mailTo(guest.email)).toHaveLength(1);
+});
+
+test('an organization deleted while its invitations are being mailed leaves none', async () => {
+  const deleteIt = () => callOn(server, 'deleteOrganization', { orgId: team.orgId }, team.owner);
+  jest.spyOn(server.mailer, 'send').mockImplementationOnce(deleteIt);
+
+  await refusalOf(invite([guest.email, uniqueEmail()]));
+
+  expect(await pending()).toHaveLength(0);
+});
+
+test("an invitation from an account that is being deleted can't be accepted", async () => {
+  const invitationId = await anInvitation();
+  await users(server.db).doc(team.owner.uid).delete();
+
+  expect(await refusalOf(answer(invitationId, true))).toBe('notFound');
 });

@@ -3,7 +3,7 @@ import { aRecording, aSpace, aTeam } from '../../../../../dev/testing/builders';
 import { callOn, isolatedServer } from '../../../../../dev/testing/server';
 import { documentsMentioning } from '../../../../../dev/testing/traces';
 import { aUser } from '../../../../../dev/testing/users';
-import { folders, organizations, recordings, spaces } from '../../core/collections';
+import { folders, organizations, recordings, spaces, users } from '../../core/collections';
 import { membershipOf } from '../membership';
 
 let server, db, orgId, spaceId, owner, member;
@@ -43,6 +43,14 @@ test.each([
 ])("%s is the owner's alone", async (name, request) => {
   expect(await refusalOf(callOn(server, name, request(), member))).toBe('notOwner');
   expect(await refusalOf(callOn(server, name, request(), await aUser(server)))).toBe('notMember');
+});
+
+test('an organization is not transferred to an account that is being deleted', async () => {
+  await users(db).doc(member.uid).delete();
+
+  const transfer = callOn(server, 'transferOrganization', { orgId, userId: member.uid }, owner);
+
+  expect(await refusalOf(transfer)).toBe('notFound');
 });
 
 test('a transfer swaps the two roles', async () => {
