@@ -9,8 +9,8 @@ let renewedAt = -Infinity;
 let wantsToPlay = false;
 
 /** A refusal is an answer too. Only a server that is down throws. */
-async function load(path) {
-  const response = await fetch(main.dataset.path + path);
+async function load(path, options) {
+  const response = await fetch(main.dataset.path + path, options);
   if (response.status >= 500) throw new Error(`The server answered ${response.status}`);
   return response.text();
 }
@@ -22,7 +22,8 @@ async function update({ renewUrl }) {
   if (!video || !freshVideo) return location.reload();
 
   const { dataset } = fresh.querySelector('main');
-  if (renewUrl || dataset.version !== main.dataset.version) switchSource(freshVideo);
+  if (dataset.version !== main.dataset.version) switchSource(freshVideo, await placeInNewVersion());
+  else if (renewUrl) switchSource(freshVideo, video.currentTime);
   Object.assign(main.dataset, dataset);
   video.replaceChildren(...freshVideo.children);
   for (const id of ['details', 'insights']) {
@@ -31,14 +32,22 @@ async function update({ renewUrl }) {
   main.dispatchEvent(new Event('update'));
 }
 
-function switchSource({ src, poster }) {
-  const { currentTime, playbackRate } = video;
+/** An edit moves the picture on screen to another time. Someone yet to start stays at the start. */
+async function placeInNewVersion() {
+  if (video.currentTime === 0) return 0;
+  const keptRanges = JSON.parse(main.dataset.keptRanges);
+  const body = JSON.stringify({ keptRanges, atMs: video.currentTime * 1000 });
+  const headers = { 'Content-Type': 'application/json' };
+  return JSON.parse(await load('/moment', { method: 'POST', headers, body })) / 1000;
+}
+
+function switchSource({ src, poster }, seconds) {
   playbackError.hidden = true;
-  video.defaultPlaybackRate = playbackRate;
+  video.defaultPlaybackRate = video.playbackRate;
   video.autoplay = wantsToPlay;
   video.poster = poster;
   video.src = src;
-  video.currentTime = currentTime;
+  video.currentTime = seconds;
 }
 
 function showPlaybackError() {

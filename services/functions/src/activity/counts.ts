@@ -1,6 +1,6 @@
 import { GrpcStatus, type Firestore, type Query } from 'firebase-admin/firestore';
 import { commentsOf, reactionsOf, recordings } from '../core/collections';
-import { tolerate } from './tolerate';
+import { tolerate } from '../core/tolerate';
 
 export function recountComments(db: Firestore, recordingId: string): Promise<void> {
   const shown = commentsOf(db, recordingId).where('deleted', '==', false);

@@ -4,10 +4,16 @@ import type { Caller } from '../core/caller';
 import type { Client } from '../core/client';
 import { collectionAt, recordings, type Collection } from '../core/collections';
 import { sha256 } from '../core/digest';
+import type { RateLimit } from '../core/rate-limit';
 import type { Server } from '../core/server';
+import { tolerate } from '../core/tolerate';
 import { admit } from '../sharing/access';
+import type { Visitor } from '../sharing/visitor';
+import { withinVisitorLimit } from '../sharing/visitor-limit';
 import { dayOf, daysFromNow } from './days';
-import { tolerate } from './tolerate';
+
+/** The signed-out make up their own ids. This is room for a large office, but not for a script. */
+export const ANONYMOUS_VIEWERS: RateLimit = { name: 'viewers', uses: 200, windowSeconds: 60 * 60 };
 
 type Viewer = { uid: string } | { anonymousId: string };
 
@@ -35,12 +41,25 @@ export async function countView(
   { shareSlug, password, viewerId }: RequestOf<'countView'>,
   { address }: Client,
 ): Promise<void> {
-  const { recordingId } = await admit(db, shareSlug, { caller, address, password });
-  const viewer = caller ? { uid: caller.uid } : { anonymousId: viewerId ?? address };
-  await recordView(db, recordingId, viewer);
+  const visitor = { caller, address, password };
+  const { recordingId } = await admit(db, shareSlug, visitor);
+  await countVisitor(db, recordingId, visitor, viewerId);
 }
 
-/** Counts a viewer who was let in and started playback: once a day, and never the owner. */
+/** Counts someone who was let in and started playback. */
+export async function countVisitor(
+  db: Firestore,
+  recordingId: string,
+  visitor: Visitor,
+  viewerId?: string,
+): Promise<void> {
+  if (visitor.caller) return recordView(db, recordingId, { uid: visitor.caller.uid });
+  const idOf = (): string => viewerId || visitor.address;
+  const anonymousId = await withinVisitorLimit(db, ANONYMOUS_VIEWERS, recordingId, visitor, idOf);
+  await recordView(db, recordingId, { anonymousId });
+}
+
+/** A viewer counts once a day, and the owner never. */
 export async function recordView(
   db: Firestore,
   recordingId: string,

@@ -8,8 +8,8 @@ interface Tab {
 
 export function insightsPanel({ insightsState, insights }: OpenedRecording): Markup {
   if (insightsState === 'pending') return note('Preparing the transcript…');
-  if (!insights) return note('Transcript unavailable');
-  if (insights.transcript.length === 0) return note('No speech was found in this recording.');
+  if (insightsState === 'failed') return note('Transcript unavailable');
+  if (!insights) return note('No speech was found in this recording.');
 
   const tabs = tabsOf(insights);
   return html`<aside id="insights" class="card insights">

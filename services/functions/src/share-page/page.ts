@@ -1,11 +1,6 @@
 import type { HttpResponse } from '../core/define';
 import { html, type Markup } from './html';
-
-/** What a share link's address says. */
-export interface ShareLink {
-  shareSlug: string;
-  startSeconds: number;
-}
+import { pathOf, type ShareLink } from './link';
 
 export interface Page {
   status: number;
@@ -42,9 +37,8 @@ function contentPolicy({ mediaUrl }: Page): string {
   ].join('; ');
 }
 
-function openInApp({ shareSlug, startSeconds }: ShareLink): Markup {
-  const url = `showfinch://s/${shareSlug}${startSeconds > 0 ? `?t=${startSeconds}` : ''}`;
-  return html`<a class="button" href="${url}">Open in Showfinch</a>`;
+function openInApp(link: ShareLink): Markup {
+  return html`<a class="button" href="showfinch:/${pathOf(link)}">Open in Showfinch</a>`;
 }
 
 function documentOf({ title, head, link, content }: Page): Markup {

@@ -1,8 +1,9 @@
 import { formatDuration, type FailureReason, type OpenedRecording } from '@showfinch/contracts';
 import { html, type Markup } from './html';
 import { insightsPanel } from './insights-panel';
+import type { ShareLink } from './link';
 import { noticeCard, type Notice } from './notice';
-import type { Page, ShareLink } from './page';
+import type { Page } from './page';
 
 const FAILURES: Record<FailureReason, string> = {
   emptyFile: 'Its file was empty.',
@@ -37,6 +38,7 @@ export function recordingPage(opened: OpenedRecording, link: ShareLink, isOpen: 
     data-path="/s/${link.shareSlug}"
     data-revision="${revisionOf(opened)}"
     data-version="${opened.version}"
+    data-kept-ranges="${JSON.stringify(opened.keptRanges)}"
     data-poll-seconds="${isSettled || opened.status === 'failed' ? 10 : 2}"
   >
     ${stage(opened, link)} ${details(opened)} ${isVideo(opened) && insightsPanel(opened)}

@@ -1,7 +1,8 @@
 import type { RefusalDetails } from '@showfinch/contracts';
 import { html, type Markup } from './html';
+import type { ShareLink } from './link';
 import { noticeCard, type Notice } from './notice';
-import type { Page, ShareLink } from './page';
+import type { Page } from './page';
 
 function noticePage(status: number, notice: Notice, action?: Markup): Page {
   const content = html`<main class="narrow">${noticeCard(notice, action)}</main>`;

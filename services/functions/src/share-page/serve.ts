@@ -1,21 +1,25 @@
 import { SHARE_SLUG_LENGTH } from '@showfinch/contracts';
 import * as logger from 'firebase-functions/logger';
 import { text } from 'node:stream/consumers';
-import { recordView } from '../activity/views';
-import { visitorAddress } from '../core/client';
+import { countVisitor } from '../activity/views';
 import type { HttpRequest, HttpResponse } from '../core/define';
 import { Refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { admit, isOpenToAnyone, type Admission } from '../sharing/access';
 import { present } from '../sharing/open-recording';
-import { sendPage, type ShareLink } from './page';
+import { linkOf, pathOf, type ShareLink } from './link';
+import { sendPage } from './page';
+import { sameMoment } from './same-moment';
 import { recordingPage, revisionOf } from './recording-page';
 import { NOT_FOUND_PAGE, refusalPage, UNAVAILABLE_PAGE } from './refusal-pages';
 import { formField, keepUnlock, visitorOf } from './visit';
 import { wellKnownFile } from './well-known';
 
 /** A link copied out of a sentence often brings the punctuation after it. */
-const SHARE_PATH = new RegExp(`^/s/(\\w{${SHARE_SLUG_LENGTH}})(?:/([a-z]*)|[.,;:!)]*)$`);
+const SHARE_PATH = new RegExp(
+  `^/s/([a-z0-9]{${SHARE_SLUG_LENGTH}})(?:/([a-z]+)|[^a-z0-9].*)?$`,
+  'i',
+);
 
 const HEADERS = {
   'Cache-Control': 'private, no-store',
@@ -39,6 +43,7 @@ const ROUTES: Record<string, (server: Server, visit: Visit) => Promise<void> | v
   'GET /revision': sendRevision,
   'GET /captions': sendCaptions,
   'GET /thumbnail': sendThumbnail,
+  'POST /moment': sendMoment,
   'POST /view': countView,
 };
 
@@ -55,7 +60,7 @@ export async function serveSharePage(
   const route = ROUTES[`${request.method === 'HEAD' ? 'GET' : request.method} /${rest}`];
   if (!shareSlug || !route) return sendPage(response, NOT_FOUND_PAGE);
 
-  const link = { shareSlug, startSeconds: Number.parseFloat(String(request.query.t)) || 0 };
+  const link = linkOf(shareSlug, request.query.t);
   try {
     const admission = await admit(server.db, shareSlug, visitorOf(request));
     await route(server, { request, response, link, admission });
@@ -71,13 +76,18 @@ async function showRecording(server: Server, { response, link, admission }: Visi
   sendPage(response, recordingPage(opened, link, isOpenToAnyone(admission.recording)));
 }
 
-function acceptPassword(_server: Server, { request, response, admission }: Visit): void {
+function acceptPassword(_server: Server, { response, link, admission }: Visit): void {
   keepUnlock(response, admission);
-  response.redirect(303, request.url);
+  // Not to the address as it came: with punctuation after it, that is outside the cookie's path.
+  response.redirect(303, pathOf(link));
 }
 
 function sendRevision(_server: Server, { response, admission }: Visit): void {
   response.type('text').send(revisionOf(admission.recording));
+}
+
+function sendMoment(_server: Server, { request, response, admission }: Visit): void {
+  response.json(sameMoment(request.body, admission.recording.keptRanges));
 }
 
 async function sendCaptions({ objects }: Server, { response, admission }: Visit): Promise<void> {
@@ -93,7 +103,6 @@ async function sendThumbnail(server: Server, { response, admission }: Visit): Pr
 }
 
 async function countView({ db }: Server, { request, response, admission }: Visit): Promise<void> {
-  const anonymousId = formField(request, 'viewerId') || visitorAddress(request);
-  await recordView(db, admission.recordingId, { anonymousId });
+  await countVisitor(db, admission.recordingId, visitorOf(request), formField(request, 'viewerId'));
   response.sendStatus(204);
 }

@@ -1,7 +1,8 @@
 import { clientAddress, visitorAddress } from '../core/client';
 import type { HttpRequest, HttpResponse } from '../core/define';
-import type { Admission, Visitor } from '../sharing/access';
+import type { Admission } from '../sharing/access';
 import { UNLOCK_LIFETIME_MS } from '../sharing/password-lock';
+import type { Visitor } from '../sharing/visitor';
 
 /** Firebase Hosting passes on no cookie but this one. Its path keeps one for each recording. */
 const UNLOCK_COOKIE = '__session';

@@ -1,26 +1,14 @@
 import type { Recording, ViewerRole } from '@showfinch/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Caller } from '../core/caller';
 import { recordings, type Doc } from '../core/collections';
-import { refund, spend, type RateLimit } from '../core/rate-limit';
+import type { RateLimit } from '../core/rate-limit';
 import { Refusal } from '../core/refusal';
 import { isMember } from '../teams/membership';
-import { isRightPassword, issueUnlock, isValidUnlock, passwordLockOf } from './password-lock';
+import { hashOf, isSameSecret, issueUnlock, isValidUnlock, passwordLockOf } from './password-lock';
+import type { Visitor } from './visitor';
+import { withinVisitorLimit } from './visitor-limit';
 
 export const PASSWORD_GUESSES: RateLimit = { name: 'password', uses: 10, windowSeconds: 10 * 60 };
-const GUESSES_BY_GATEWAY: RateLimit = { ...PASSWORD_GUESSES, name: 'passwordGateway', uses: 100 };
-
-/** Someone who holds a link, with whatever they bring to be let in. */
-export interface Visitor {
-  caller: Caller | null;
-  /** Their network address, which tells signed-out guessers apart. */
-  address: string;
-  /** The address of the proxy that reported theirs, if one did. */
-  gateway?: string;
-  password?: string;
-  /** From an earlier `Admission`. */
-  unlock?: string;
-}
 
 export interface Admission {
   recordingId: string;
@@ -66,20 +54,16 @@ export function isOpenToAnyone(recording: Doc<Recording>): boolean {
 async function passPasswordLock(
   db: Firestore,
   recordingId: string,
-  { caller, address, gateway = address, password, unlock }: Visitor,
+  visitor: Visitor,
 ): Promise<string> {
+  const { password, unlock } = visitor;
   const lock = (await passwordLockOf(db, recordingId).get()).data();
   if (lock && unlock && isValidUnlock(lock, unlock)) return unlock;
   if (!lock || !password) throw new Refusal('passwordRequired');
 
-  // Each guesser has an allowance of their own, so none can lock the others out. The wider one
-  // holds someone who poses as many. Both are spent first, so a burst of guesses can't outrun them.
-  const allowances = [
-    [PASSWORD_GUESSES, `${recordingId}:${gateway}:${caller?.uid ?? address}`],
-    [GUESSES_BY_GATEWAY, `${recordingId}:${gateway}`],
-  ] as const;
-  for (const [limit, subject] of allowances) await spend(db, limit, subject);
-  if (!(await isRightPassword(lock, password))) throw new Refusal('wrongPassword');
-  await Promise.all(allowances.map(([limit, subject]) => refund(db, limit, subject)));
+  const guess = await withinVisitorLimit(db, PASSWORD_GUESSES, recordingId, visitor, () =>
+    hashOf(password, lock.salt),
+  );
+  if (!isSameSecret(guess, lock.hash)) throw new Refusal('wrongPassword');
   return issueUnlock(lock);
 }

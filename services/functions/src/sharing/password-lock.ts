@@ -1,3 +1,4 @@
+import { oneLine } from '@showfinch/contracts';
 import type { Firestore } from 'firebase-admin/firestore';
 import { createHmac, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { collectionAt, type Ref } from '../core/collections';
@@ -23,16 +24,16 @@ export function randomSecret(): string {
   return randomBytes(16).toString('hex');
 }
 
-/** Keyboards differ in how they encode `é` or a full-width digit, so the text is normalised. */
-function hashOf(password: string, salt: string): Promise<string> {
+/** Keyboards differ in how they encode `é` or a full-width digit, and a paste brings spaces. */
+export function hashOf(password: string, salt: string): Promise<string> {
   return new Promise((resolve, reject) => {
-    scrypt(password.normalize('NFKC'), salt, 32, SCRYPT_COST, (error, hash) =>
+    scrypt(oneLine(password).normalize('NFKC'), salt, 32, SCRYPT_COST, (error, hash) =>
       error ? reject(error) : resolve(hash.toString('hex')),
     );
   });
 }
 
-function isSameSecret(given: string, expected: string): boolean {
+export function isSameSecret(given: string, expected: string): boolean {
   const [left, right] = [Buffer.from(given), Buffer.from(expected)];
   return left.length === right.length && timingSafeEqual(left, right);
 }
@@ -40,10 +41,6 @@ function isSameSecret(given: string, expected: string): boolean {
 export async function newPasswordLock(password: string): Promise<PasswordLock> {
   const salt = randomSecret();
   return { salt, hash: await hashOf(password, salt), unlockKey: randomSecret() };
-}
-
-export async function isRightPassword(lock: PasswordLock, password: string): Promise<boolean> {
-  return isSameSecret(await hashOf(password, lock.salt), lock.hash);
 }
 
 /** Proof of a right password, which a browser keeps in place of the password itself. */

@@ -1,7 +1,7 @@
 import { refusalOf } from '../../../../../dev/testing/api';
 import { callOn } from '../../../../../dev/testing/server';
 import { daysFromNow } from '../days';
-import { recordView } from '../views';
+import { ANONYMOUS_VIEWERS, recordView } from '../views';
 import { aSharedRecording, fieldOf, server } from './scene';
 
 test('fifty viewers at once give a count of exactly 50', async () => {
@@ -14,6 +14,18 @@ test('fifty viewers at once give a count of exactly 50', async () => {
 
   const stats = await callOn(server, 'getRecordingStats', { recordingId: id }, owner);
   expect([stats.totals.viewCount, stats.viewsByDay.at(-1).views]).toEqual([50, 50]);
+});
+
+test('one address cannot add views without end by making up ids', async () => {
+  const { ref, shareSlug } = await aSharedRecording();
+  const lowered = jest.replaceProperty(ANONYMOUS_VIEWERS, 'uses', 3);
+
+  for (const viewerId of 'abcde') {
+    await refusalOf(callOn(server, 'countView', { shareSlug, viewerId }));
+  }
+  lowered.restore();
+
+  expect(await fieldOf(ref, 'viewCount')).toBe(3);
 });
 
 test('a member who plays it twice in a day, on any device, counts once', async () => {

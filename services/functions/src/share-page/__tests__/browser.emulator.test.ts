@@ -76,6 +76,16 @@ test('a link to a moment starts there, also after the password', async () => {
   expect(await position()).toBe(3);
 });
 
+test('the password opens a link that was copied with the full stop after it', async () => {
+  const { id: recordingId, shareUrl } = await aStoredRecording(server, owner);
+  await callOn(server, 'setSharing', { recordingId, password: 'abcd' }, owner);
+  await page.goto(`${shareUrl}.`);
+
+  await enterPassword(page, 'abcd');
+
+  expect(await shownBy(page)).toBe('video');
+});
+
 test('a browser that plays it twice counts as one view', async () => {
   const { id } = await open();
   const play = () => Promise.all([page.waitForResponse(/\/view$/), playVideo(page)]);
@@ -109,12 +119,13 @@ test('a video that keeps failing offers to try again', async () => {
   expect(await waitFor(() => ofVideo((video) => video.videoWidth))).toBe(160);
 });
 
-test('an open page follows a new version without losing the place', async () => {
+test('an open page stays on the same picture through an edit of an edit', async () => {
   const { playbackKey } = await aStoredRecording(server, owner, { durationMs: 2000 });
-  const recording = await open();
-  await ofVideo((video) => (video.currentTime = 1));
+  const recording = await open({ keptRanges: [{ startMs: 10_000, endMs: 14_000 }] });
+  await ofVideo((video) => (video.currentTime = 3));
 
-  await change(recording, { version: 2, playbackKey });
+  const keptRanges = [{ startMs: 12_000, endMs: 14_000 }];
+  await change(recording, { version: 2, playbackKey, keptRanges });
   await skipToNextPoll();
 
   await waitFor(() => ofVideo((video) => video.duration < 3));
@@ -140,10 +151,13 @@ test('a transcript that was pending appears by itself', async () => {
   expect(await page.getByRole('region', { name: 'Summary' }).innerText()).toBe('The summary.');
 });
 
-test('failed insights leave "Transcript unavailable" in place of the tabs', async () => {
-  await open({ insightsState: 'failed' });
+test.each([
+  ['failed', 'Transcript unavailable'],
+  ['ready', 'No speech was found in this recording.'],
+])('%s insights with no transcript leave %p in place of the tabs', async (insightsState, note) => {
+  await open({ insightsState });
 
-  expect(await page.locator('#insights').innerText()).toBe('Transcript unavailable');
+  expect(await page.locator('#insights').innerText()).toBe(note);
 });
 
 test('tapping a chapter plays from its start', async () => {

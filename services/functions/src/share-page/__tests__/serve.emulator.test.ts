@@ -35,7 +35,6 @@ async function unlock({ shareUrl }) {
   return (await submit(shareUrl, 'abcd')).headers.get('Set-Cookie').split(';')[0];
 }
 
-// A browser is never signed in. Members get their rows of the access table by opening the app.
 describe.each([
   ['public', 'abcd', 'needs a password'],
   ['private', null, 'is private'],
@@ -95,9 +94,12 @@ describe('the page of a public recording with no password', () => {
     expect(headers.get('Content-Security-Policy')).toMatch(/script-src 'self';.*ancestors 'none'/);
   });
 
-  test.each(['/', '.', ').', '?t=soon'])('opens with %p after its link', async (stray) => {
-    expect(await pageAt(recording.shareUrl + stray)).toContain('<video');
-  });
+  test.each(['/', '.', ').', '>', '。', '_', '?t=soon'])(
+    'opens with %p after its link',
+    async (stray) => {
+      expect(await pageAt(recording.shareUrl + stray)).toContain('<video');
+    },
+  );
 });
 
 test.each(['public', 'private'])('the password opens a %s recording', async (visibility) => {
@@ -121,7 +123,9 @@ test('a browser that was let in is asked again after the password changes', asyn
 test('a guesser is throttled while another visitor gets in', async () => {
   const { shareUrl } = await aSharedRecording({ password: 'abcd' });
 
-  for (let count = 0; count < PASSWORD_GUESSES.uses; count++) await submit(shareUrl, 'wrong');
+  for (let count = 0; count < PASSWORD_GUESSES.uses; count++) {
+    await submit(shareUrl, `wrong ${count}`);
+  }
 
   expect(await (await submit(shareUrl, 'abcd')).text()).toContain('Too many tries');
   expect((await submit(shareUrl, 'abcd', 'elsewhere')).status).toBe(303);

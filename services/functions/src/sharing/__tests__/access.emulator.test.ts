@@ -3,6 +3,7 @@ import { aRecording, aTeam } from '../../../../../dev/testing/builders';
 import { callOn, isolatedServer } from '../../../../../dev/testing/server';
 import { admit, PASSWORD_GUESSES } from '../access';
 import { issueUnlock, passwordLockOf } from '../password-lock';
+import { ACCESS_TABLE, VIEWERS } from './access-table';
 
 const server = isolatedServer();
 let team, outsider;
@@ -34,41 +35,15 @@ function guess({ shareSlug }, password, from) {
   return refusalOf(admit(server.db, shareSlug, { caller: null, password, ...from }));
 }
 
-const VIEWERS = {
-  'its owner': { inSpace: true, viewer: () => team.owner },
-  'a member of its space': { inSpace: true, viewer: () => team.member },
-  'another member of its organization': { inSpace: false, viewer: () => team.member },
-  'a member of another organization': { inSpace: true, viewer: () => outsider },
-  'someone signed out': { inSpace: true, viewer: () => null },
-};
+test.each(ACCESS_TABLE)(
+  'for %s, a %s recording with password %p: %s',
+  async (who, visibility, password, outcome) => {
+    const { inSpace, among } = VIEWERS[who];
+    const recording = await aSharedRecording({ visibility, password, inSpace });
 
-test.each([
-  ['its owner', 'public', null, 'plays'],
-  ['its owner', 'public', 'abcd', 'plays'],
-  ['its owner', 'private', null, 'plays'],
-  ['its owner', 'private', 'abcd', 'plays'],
-  ['a member of its space', 'public', null, 'plays'],
-  ['a member of its space', 'public', 'abcd', 'plays'],
-  ['a member of its space', 'private', null, 'plays'],
-  ['a member of its space', 'private', 'abcd', 'plays'],
-  ['another member of its organization', 'public', null, 'plays'],
-  ['another member of its organization', 'public', 'abcd', 'plays'],
-  ['another member of its organization', 'private', null, 'privateRecording'],
-  ['another member of its organization', 'private', 'abcd', 'passwordRequired'],
-  ['a member of another organization', 'public', null, 'plays'],
-  ['a member of another organization', 'public', 'abcd', 'passwordRequired'],
-  ['a member of another organization', 'private', null, 'privateRecording'],
-  ['a member of another organization', 'private', 'abcd', 'passwordRequired'],
-  ['someone signed out', 'public', null, 'plays'],
-  ['someone signed out', 'public', 'abcd', 'passwordRequired'],
-  ['someone signed out', 'private', null, 'privateRecording'],
-  ['someone signed out', 'private', 'abcd', 'passwordRequired'],
-])('for %s, a %s recording with password %p: %s', async (who, visibility, password, outcome) => {
-  const { inSpace, viewer } = VIEWERS[who];
-  const recording = await aSharedRecording({ visibility, password, inSpace });
-
-  expect(await outcomeOf(recording, viewer())).toBe(outcome);
-});
+    expect(await outcomeOf(recording, among({ ...team, outsider }))).toBe(outcome);
+  },
+);
 
 test.each([
   ['its owner', 'owner'],
@@ -76,10 +51,12 @@ test.each([
   ['another member of its organization', 'guest'],
   ['someone signed out', 'guest'],
 ])('%s has the role %s', async (who, role) => {
-  const { inSpace, viewer } = VIEWERS[who];
+  const { inSpace, among } = VIEWERS[who];
   const { shareSlug } = await aSharedRecording({ inSpace });
 
-  expect(await callOn(server, 'openRecording', { shareSlug }, viewer())).toMatchObject({ role });
+  expect(
+    await callOn(server, 'openRecording', { shareSlug }, among({ ...team, outsider })),
+  ).toMatchObject({ role });
 });
 
 test.each(['0123456789', 'cut', '../users/x'])('the slug %p is not found', async (shareSlug) => {
@@ -105,6 +82,22 @@ describe('a password', () => {
     expect(await outcomeOf(recording, null, 'cafe\u0301 １２')).toBe('plays');
   });
 
+  test('is right with the spaces that a paste brings', async () => {
+    const recording = await aSharedRecording({ password: 'open sesame ' });
+
+    expect(await outcomeOf(recording, null, ' open\u00a0sesame\n')).toBe('plays');
+  });
+
+  test('lets in thirty people who enter it at once from one address', async () => {
+    const recording = await aSharedRecording({ password: 'abcd' });
+
+    const entries = Array.from({ length: 30 }, () =>
+      guess(recording, 'abcd', { address: 'office' }),
+    );
+
+    expect(await Promise.all(entries)).toEqual(Array(30).fill(null));
+  });
+
   test('is asked for again when its unlock has run out', async () => {
     const recording = await aSharedRecording({ password: 'abcd' });
     const lock = (await passwordLockOf(server.db, recording.id).get()).data();
@@ -120,7 +113,7 @@ describe('after a run of wrong guesses', () => {
   beforeAll(async () => {
     recording = await aSharedRecording({ password: 'abcd' });
     for (let count = 0; count < PASSWORD_GUESSES.uses; count++) {
-      await guess(recording, 'wrong', { address: 'guesser' });
+      await guess(recording, `wrong ${count}`, { address: 'guesser' });
     }
   });
 
