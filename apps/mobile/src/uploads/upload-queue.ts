@@ -7,6 +7,9 @@ import { Upload } from './upload';
 import { UploadRunner, type RunnerPorts } from './upload-runner';
 import { removeFromPhone } from './upload-steps';
 
+/** How long to wait when the app's storage cannot be read. */
+const REREAD_MS = 2000;
+
 export interface QueuePorts extends RunnerPorts {
   storage: AppStorage;
 }
@@ -29,12 +32,18 @@ export class UploadQueue {
   async open(uid: string): Promise<boolean> {
     const rows = new QueueRows(this.ports.storage, uid);
     this.rows = rows;
-    const [saved, othersTakeIds] = await Promise.all([rows.load(), rows.othersTakeIds()]);
-    if (this.rows !== rows) return false;
-    this.othersTakeIds = othersTakeIds;
-    saved.forEach((upload) => this.runner.uploads.set(upload.take.id, new Upload(upload, rows)));
-    this.runner.advance();
-    return true;
+    while (this.rows === rows) {
+      const read = await Promise.all([rows.load(), rows.othersTakeIds()]).catch(() => null);
+      if (read && this.rows === rows) {
+        const [saved, othersTakeIds] = read;
+        this.othersTakeIds = othersTakeIds;
+        saved.forEach((row) => this.runner.uploads.set(row.take.id, new Upload(row, rows)));
+        this.runner.resume();
+        return true;
+      }
+      if (!read) await new Promise<void>((retry) => this.ports.clock.after(REREAD_MS, retry));
+    }
+    return false;
   }
 
   /** Stops sending. The takes stay on the phone until their account opens the queue again. */

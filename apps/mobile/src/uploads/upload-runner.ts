@@ -25,8 +25,15 @@ export class UploadRunner {
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
-    if (!isOnline) this.outages += 1;
+    if (isOnline) return this.resume();
+    this.outages += 1;
+    this.advance();
+  }
+
+  /** A launch or a new connection ends every wait, and revives what had run out of tries. */
+  resume(): void {
     for (const upload of this.uploads.values()) {
+      if (upload.awaitsRetry) upload.startOver();
       upload.endWait();
       upload.mustCarry = true;
     }
@@ -73,13 +80,13 @@ export class UploadRunner {
       upload.clearFailures();
     } catch (error) {
       const wasOffline = this.outages > outagesBefore;
-      if (this.holds(upload) && !wasOffline) await this.handleFailure(upload, step, error);
+      if (this.holds(upload) && !wasOffline) this.handleFailure(upload, step, error);
     }
     this.running.delete(upload.take.id);
     this.advance();
   }
 
-  private async handleFailure(upload: Upload, step: Step, error: unknown): Promise<void> {
+  private handleFailure(upload: Upload, step: Step, error: unknown): void {
     const isDeletedElsewhere =
       errorCodeOf(error) === 'recordingDeleted' && !upload.take.isDiscarded;
     if (isDeletedElsewhere) return upload.update({ isDiscarded: true });
@@ -94,7 +101,7 @@ export class UploadRunner {
     const { ticket } = upload.take;
     // If the server can't be told either, its sweep settles the recording's status.
     if (upload.hasFailed && ticket) {
-      await this.ports.recordings.report(ticket.uploadId, 'failed').catch(() => undefined);
+      this.ports.recordings.report(ticket.uploadId, 'failed').catch(() => undefined);
     }
   }
 

@@ -25,7 +25,7 @@ export function useImport(): UseMutationResult<RefusedFile[], Error, PickerSourc
       const { ids, refused } = await importFiles(ports, queue, picked, context);
       if (ids.length === 0) return refused;
 
-      const links = await awaitLinks(queue, ids);
+      const links = await awaitLinks(queue, ports.clock, ids);
       if (links.length > 0) copy(links.join('\n'), t('imports.copied', { count: links.length }));
       else toast(t('imports.linkFollows', { count: ids.length }));
 

@@ -1,4 +1,5 @@
 import { CaptureRig } from '../../../../../dev/testing/capture-rig';
+import { awaitLinks } from '../await-links';
 
 const TEN_MINUTES = 600_000;
 
@@ -106,4 +107,48 @@ test('rows that a full disk refused are stored with the next change', async () =
   await rig.launch();
   expect(rig.store.putsOf(id)).toEqual([1, 2]);
   expect(String(rig.store.fileOf(id))).toBe('one two');
+});
+
+test('a take that has run out of tries resumes at the next launch', async () => {
+  const { rig, recover } = await aStoreThatRefusesParts();
+  const id = await rig.add('importVideo', 'video');
+  await rig.pass(TEN_MINUTES);
+  recover();
+  await rig.launch();
+  expect(rig.take(id)?.status).toBe('processing');
+});
+
+test('a take that has run out of tries resumes on a new connection', async () => {
+  const { rig, recover } = await aStoreThatRefusesParts();
+  const id = await rig.add('importVideo', 'video');
+  await rig.pass(TEN_MINUTES);
+  recover();
+  rig.phone.network.setOnline(false);
+  rig.phone.network.setOnline(true);
+  await rig.pass();
+  expect(rig.take(id)?.status).toBe('processing');
+});
+
+test('a report of failure that gets no answer does not delay the last try', async () => {
+  const { rig, triedAt } = await aStoreThatRefusesParts();
+  jest.spyOn(rig.store, 'report').mockReturnValue(new Promise(() => undefined));
+  await rig.add('importVideo', 'video');
+  await rig.pass(TEN_MINUTES);
+  expect(triedAt.at(-1)).toBe(62);
+});
+
+test('an import stops waiting for its link when the server gives no answer', async () => {
+  const rig = await new CaptureRig().launch();
+  rig.store.faultOf = () => new Promise(() => undefined);
+  const links = awaitLinks(rig.queue, rig.phone.clock, [await rig.add('importVideo', 'video')]);
+  await rig.pass(10_000);
+  expect(await links).toEqual([]);
+});
+
+test('a queue whose storage could not be read opens once it can', async () => {
+  const rig = await new CaptureRig().launch();
+  const id = await rig.add('importVideo', 'video');
+  jest.spyOn(rig.phone.storage, 'getMany').mockRejectedValueOnce(new Error('Locked'));
+  await Promise.all([rig.launch(), rig.pass(2000)]);
+  expect(rig.take(id)).toBeDefined();
 });
