@@ -3,6 +3,11 @@ import { aTeamVideo } from '../../testing/team-video';
 import { makeMedia } from '../../testing/video';
 import type { Scenes, Stage } from '../stage';
 
+async function openEditor(stage: Stage, recordingId: string | undefined): Promise<void> {
+  await stage.openLink(`showfinch://recording/${recordingId}`);
+  await Promise.all([stage.page.waitForResponse(/filmstrip.*jpg/), stage.tap('Edit')]);
+}
+
 async function drag({ page }: Stage, handle: string, byX: number): Promise<void> {
   const slider = page.getByRole('slider', { name: handle });
   await slider.hover();
@@ -16,8 +21,7 @@ export const scenes: Scenes = {
   async demo(stage) {
     const { people, recordings } = await seedDemo(stage.server);
     await stage.signIn(people.sam);
-    await stage.openLink(`showfinch://recording/${recordings['Weekly team update']?.recordingId}`);
-    await stage.tap('Edit');
+    await openEditor(stage, recordings['Weekly team update']?.recordingId);
     await drag(stage, 'Trim start', 30);
     await drag(stage, 'Trim end', -40);
     await stage.tap('Cut by transcript');
@@ -55,10 +59,7 @@ export const scenes: Scenes = {
     await stage.server.objects.putFile(recording.playbackKey ?? '', video, 'video/mp4');
     await stage.server.db.doc(`recordings/${recording.id}`).update({ durationMs });
     await stage.signIn(owner);
-    await stage.openLink(`showfinch://recording/${recording.id}`);
-    const filmstrip = stage.page.waitForResponse(/filmstrip.*jpg/);
-    await stage.tap('Edit');
-    await filmstrip;
+    await openEditor(stage, recording.id);
     await drag(stage, 'Trim end', -100);
     await stage.shoot('editor-half-hour');
     for (let step = 0; step < 5; step++) await stage.tap('Zoom in');

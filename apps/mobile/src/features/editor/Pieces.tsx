@@ -41,7 +41,7 @@ export function Pieces({
           tw`absolute h-full`,
           boxOf(view, piece),
           isKept && inView[index - 1]?.isKept && tw`border-l-2 border-stage`,
-          !isKept && tw`border-b-4 border-stageRed bg-stageScrim`,
+          !isKept && tw`border-b-8 border-stageRed bg-stageScrim`,
           !isKept && isSelected && tw`border-2`,
         ]}
       />

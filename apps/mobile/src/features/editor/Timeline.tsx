@@ -1,13 +1,15 @@
 import { formatClock } from '@showfinch/contracts';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
 import { useRuntime } from '../../hooks/use-runtime';
 import { getFilmstrip } from '../../services/edits-service';
 import type { Playback } from '../../stores/playback-store';
+import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import type { Editing } from './editing';
 import { Frames, STRIP_HEIGHT } from './Frames';
@@ -20,11 +22,12 @@ import { shows, ticksOf, timeAt, xOf, type Viewport } from './viewport';
 /** The ruler moves the playhead. On the strip, a tap selects, a drag scrolls and a pinch zooms. */
 export function Timeline({ editing, shown }: { editing: Editing; shown: TimelineView }): ReactNode {
   const { version, playback, state, dispatch } = editing;
+  const { t } = useTranslation();
   const { backend } = useRuntime();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const view = { ...shown, width: width - 2 * GUTTER };
   // Without its pictures the timeline still works, so a failure here needs no message.
-  const { data: filmstrip } = useQuery({
+  const { data: filmstrip, isPending } = useQuery({
     queryKey: ['filmstrip', version],
     queryFn: () => getFilmstrip(backend, version),
     staleTime: Infinity,
@@ -79,6 +82,13 @@ export function Timeline({ editing, shown }: { editing: Editing; shown: Timeline
           <View style={[tw`overflow-hidden bg-stageLine`, { height: STRIP_HEIGHT }]}>
             {filmstrip && (
               <Frames filmstrip={filmstrip} view={view} durationMs={state.durationMs} />
+            )}
+            {isPending && (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.stageText}
+                style={tw`flex-1`}
+              />
             )}
             <Pieces editing={editing} view={view} />
           </View>
