@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { OutputProps } from '../../ports/video';
@@ -11,7 +12,9 @@ interface Props {
 
 /** Ties a playback to the place where it plays. It starts at the playhead when it is mounted. */
 export function Output({ playback, children }: Props): ReactNode {
-  const url = useStore(playback, ({ url, hasFailed }) => (hasFailed ? null : url));
+  // A covered screen lets go of the decoder, the audio session and the TV.
+  const isFocused = useIsFocused();
+  const url = useStore(playback, ({ url, hasFailed }) => (isFocused && !hasFailed ? url : null));
   const isPaused = useStore(playback, ({ isPaused }) => isPaused);
   const rate = useStore(playback, ({ rate }) => rate);
   const source = useMemo(

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { OpenedRecording } from '@showfinch/contracts';
 import Tv from 'lucide-react-native/icons/tv';
 import type { ReactNode } from 'react';
@@ -25,14 +24,12 @@ export function VideoPicture({ opened, playback }: VideoPictureProps): ReactNode
   const { video, cast } = useRuntime().ports;
   const showsCaptions = useCaptionsSetting().isOn;
   const device = useCastDevice();
-  const isFocused = useIsFocused();
   const isUntouched = useStore(
     playback,
     ({ hasStarted, positionMs }) => !hasStarted && positionMs === 0,
   );
 
-  // Of several players in the stack, the TV belongs to the one on top.
-  if (device && isFocused) {
+  if (device) {
     return (
       <>
         <Output key="tv" playback={playback}>

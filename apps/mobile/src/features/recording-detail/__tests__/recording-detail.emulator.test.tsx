@@ -4,7 +4,12 @@ import {
   aVideoFile,
   importFrom,
 } from '../../../../../../dev/testing/app/capture-steps';
-import { aPhoneAt, aPhoneWatching, detailLink } from '../../../../../../dev/testing/app/watching';
+import {
+  aPhoneAt,
+  aPhoneWatching,
+  detailLink,
+  videoLoaded,
+} from '../../../../../../dev/testing/app/watching';
 import { localServer } from '../../../../../../dev/testing/server';
 import { aTeamVideo } from '../../../../../../dev/testing/team-video';
 import { waitFor } from '../../../../../../dev/testing/wait-for';
@@ -47,13 +52,17 @@ test('a new title is saved and shown', async () => {
   expect((await document.get()).get('title')).toBe('Launch plan');
 });
 
-test('the video pauses when another screen covers it', async () => {
+test('a video that another screen covered waits, paused, where it was', async () => {
   const { phone } = await anOwnerAtDetail();
   await phone.tap('Play');
+  await phone.ports.video.playTo(42_000);
 
   await phone.tap('Move to folder');
+  await waitFor(() => phone.ports.video.current() === null);
+  await phone.tap('Back');
 
-  expect(phone.ports.video.current()?.isPaused).toBe(true);
+  await videoLoaded(phone);
+  expect(phone.ports.video.current()).toMatchObject({ isPaused: true, positionMs: 42_000 });
 });
 
 test('the editor stays shut while an edit is being saved', async () => {
