@@ -52,7 +52,7 @@ export function searchEntryOf(
 }
 
 /** Passes over the many writes that change nothing of an entry, such as a new view count. */
-export async function followRecording(
+export async function indexRecording(
   { db }: Server,
   { id, before, after }: DocumentChange<Recording>,
 ): Promise<void> {

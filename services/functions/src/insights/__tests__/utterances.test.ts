@@ -66,6 +66,13 @@ describe('linesOf', () => {
     expect(textsOf(`It is ${'sort of, '.repeat(12)}done.`)).toEqual(['It is sort of, done.']);
   });
 
+  test('quotes and dashes that mark dialogue are left out', () => {
+    expect(textsOf('"Is it -5 there?" -No, it is warm.')).toEqual([
+      'Is it -5 there?',
+      'No, it is warm.',
+    ]);
+  });
+
   test('punctuation alone is no line', () => {
     expect(textsOf('...')).toEqual([]);
   });

@@ -5,6 +5,8 @@ import { aroundVoice, framesIn, quietestPoint } from './utterances';
 
 /** How far from its estimate the pause between two sentences is looked for. */
 const PAUSE_REACH = framesIn(800);
+/** The model learned from books and subtitles, and sets plain talk in their quotes and dashes. */
+const DIALOGUE_MARK = /"|(?<!\S)- ?(?=\p{Lu})/gu;
 /** A model that loses its way says one phrase over and over until it runs out of room. */
 const STUCK_PHRASE = /(?<!\S)(\p{L}.{0,60}?)(?:[\s,.]+\1(?!\p{L})){4,}/giu;
 
@@ -31,8 +33,7 @@ export function linesOf(utterance: readonly Frame[], heard: string): TranscriptL
 }
 
 function tidied(heard: string): string {
-  // The model learned from books, and puts plain talk in quotation marks.
-  return heard.replaceAll('"', '').replace(STUCK_PHRASE, '$1');
+  return heard.replace(DIALOGUE_MARK, '').replace(STUCK_PHRASE, '$1');
 }
 
 function hasWords(text: string): boolean {

@@ -6,7 +6,7 @@ import { callOn, isolatedServer } from '../../../../../dev/testing/server';
 import { aTranscript } from '../../../../../dev/testing/transcript';
 import { aUser } from '../../../../../dev/testing/users';
 import { insightsOf, recordings } from '../../core/collections';
-import { followRecording, searchIndex, updateSearchEntry } from '../search-index';
+import { indexRecording, searchIndex, updateSearchEntry } from '../search-index';
 
 let server, team, space;
 const MY_CAPS = { orgId: null, spaceId: null };
@@ -29,7 +29,7 @@ async function indexed({ said = [], ...fields }) {
 async function followed(ref, change) {
   const before = (await ref.get()).data();
   await change();
-  await followRecording(server, { id: ref.id, before, after: (await ref.get()).data() });
+  await indexRecording(server, { id: ref.id, before, after: (await ref.get()).data() });
 }
 
 const cutAllSpeech = (ref) =>
