@@ -9,21 +9,16 @@ import type { Playhead } from './use-current-index';
 interface CaptionOverlayProps {
   transcript: readonly TranscriptLine[];
   playhead: Playhead;
-  /** Clears the player's controls. */
-  raised: boolean;
 }
 
 /** The app draws captions itself, because a side-loaded track turns AirPlay off on iOS. */
-export function CaptionOverlay({ transcript, playhead, raised }: CaptionOverlayProps): ReactNode {
+export function CaptionOverlay({ transcript, playhead }: CaptionOverlayProps): ReactNode {
   const caption = useSyncExternalStore(playhead.subscribe, () =>
     captionAt(transcript, playhead.getState().positionMs),
   );
   if (caption === undefined) return null;
   return (
-    <View
-      pointerEvents="none"
-      style={[tw`absolute inset-x-2 items-center`, raised ? tw`bottom-20` : tw`bottom-3`]}
-    >
+    <View pointerEvents="none" style={tw`absolute inset-x-2 bottom-3 items-center`}>
       <View style={tw`rounded-lg bg-stageScrim px-2.5 py-1`}>
         <Text
           variant="row"

@@ -24,6 +24,8 @@ export function useFollowedRow<Item>(index: number): FollowedRow<Item> {
     resume: useCallback(() => void (isFollowing.current = true), []),
     listProps: {
       ref: list,
+      // When the phone turns, rows report their new places just after the list does.
+      onLayout: () => void requestAnimationFrame(follow),
       onScrollBeginDrag: () => void (isFollowing.current = false),
       // A far row has no known place yet. Heading for it lays out more rows, and we try again.
       onScrollToIndexFailed({ averageItemLength }) {

@@ -38,7 +38,7 @@ export function Overlays({
     >
       <ReactionOverlay reactions={reactions} playback={playback} />
       {captions.isOn && !isCasting && (
-        <CaptionOverlay transcript={transcript} playhead={playback} raised={false} />
+        <CaptionOverlay transcript={transcript} playhead={playback} />
       )}
     </View>
   );

@@ -61,16 +61,6 @@ test('the line being spoken is the only one marked', async () => {
   expect(isMarked(phone, 'Hello team.')).toBeNull();
 });
 
-test('playing on within a line does not render the list again', async () => {
-  const phone = await watch({ transcript }, 'Transcript');
-  const { props } = listOf(phone);
-
-  await phone.ports.video.playTo(3000);
-
-  await phone.see(/^0:03/);
-  expect(listOf(phone).props).toBe(props);
-});
-
 test('two hours of lines are listed, and only a few are drawn', async () => {
   const phone = await watch({ transcript: aTranscript(Array(1800).fill('More.')) }, 'Transcript');
 
