@@ -17,9 +17,10 @@ const COLOUR_CONVERSION = {
   asTagged: `:${TO_BT709}`,
   // Players take untagged HD video for BT.709, where ffmpeg would take it for BT.601.
   untaggedHd: `:in_color_matrix=bt709:${TO_BT709}`,
+  wideGamut: `:${TO_BT709},zscale=matrixin=bt709:transferin=bt709:matrix=bt709:transfer=bt709:primaries=bt709`,
   hdr: [
-    ',zscale=transfer=linear:primaries=bt709:npl=203,format=gbrpf32le',
-    'tonemap=mobius:desat=0',
+    ',zscale=matrixin=bt2020nc:primariesin=bt2020:transfer=linear:primaries=bt709:npl=203',
+    'format=gbrpf32le,tonemap=mobius:desat=0',
     'zscale=transfer=bt709:matrix=bt709:range=tv',
   ].join(','),
 } as const;
@@ -64,6 +65,7 @@ function pictureGraph(plan: MasterPlan, spans: readonly Span[]): string {
   // Every chunk numbers its frames from the start of the video, so chunks meet exactly.
   const steadyFrames = [
     `setpts=PTS-round(${plan.startSeconds}/TB)`,
+    plan.isInterlaced ? 'bwdif=mode=send_frame' : 'null',
     `fps=${FRAMES_PER_SECOND}:start_time=0:eof_action=pass`,
     HOLD_LAST_FRAME,
   ].join(',');

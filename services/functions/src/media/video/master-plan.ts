@@ -1,11 +1,12 @@
 import { FRAMES_PER_SECOND, type FrameRange } from '@showfinch/contracts';
 import type { Video } from './probe';
-import { displayedSize, isHdr, type Size, type Track } from './tracks';
+import { displayedSize, isHdr, isInterlaced, type Size, type Track } from './tracks';
 
 const LONG_SIDE = 1920;
 const SHORT_SIDE = 1080;
 const SMALLEST_HD_SIDE = 720;
-export const CHUNK_FRAMES = 60 * FRAMES_PER_SECOND;
+const DISPLAY_P3_AND_BT2020 = ['smpte432', 'bt2020'];
+const CHUNK_FRAMES = 60 * FRAMES_PER_SECOND;
 
 export interface Chunk extends FrameRange {
   /** The source's time from which to decode, or null to decode from its beginning. */
@@ -19,7 +20,8 @@ export interface MasterPlan extends Size {
   /** The source's time at the master's first frame. */
   startSeconds: number;
   frameCount: number;
-  colours: 'hdr' | 'asTagged' | 'untaggedHd';
+  colours: 'hdr' | 'wideGamut' | 'asTagged' | 'untaggedHd';
+  isInterlaced: boolean;
   chunks: Chunk[];
 }
 
@@ -33,6 +35,7 @@ export function planMaster(video: Video): MasterPlan {
     startSeconds,
     frameCount,
     colours: coloursOf(picture),
+    isInterlaced: isInterlaced(picture),
     chunks: Array.from({ length: chunkCount }, (_, index) =>
       chunkFrom(video, index * CHUNK_FRAMES),
     ),
@@ -62,6 +65,7 @@ function masterSize({ width, height }: Size): Size {
 
 function coloursOf(picture: Track): MasterPlan['colours'] {
   if (isHdr(picture)) return 'hdr';
+  if (DISPLAY_P3_AND_BT2020.includes(picture.color_primaries ?? '')) return 'wideGamut';
   const isHd = Math.min(picture.width ?? 0, picture.height ?? 0) >= SMALLEST_HD_SIDE;
   return isHd && !picture.color_space ? 'untaggedHd' : 'asTagged';
 }

@@ -1,7 +1,7 @@
 import { ffmpeg, mediaInput } from '../ffmpeg';
 import { SERVED_MP4 } from './encoding';
 import type { Video } from './probe';
-import { isHdr } from './tracks';
+import { isHdr, isInterlaced } from './tracks';
 
 /** Drops H.264's side notes (SEI), where some dashcams, drones and camcorders write their position. */
 const WITHOUT_SIDE_NOTES = ['-bsf:v', 'filter_units=remove_types=6'];
@@ -11,6 +11,7 @@ export function playsEverywhere({ picture, sounds, hasHiddenFrames }: Video): bo
     picture.codec_name === 'h264' &&
     (picture.pix_fmt === 'yuv420p' || picture.pix_fmt === 'yuvj420p') &&
     !isHdr(picture) &&
+    !isInterlaced(picture) &&
     !hasHiddenFrames &&
     sounds.length <= 1 &&
     sounds.every((sound) => sound.codec_name === 'aac')

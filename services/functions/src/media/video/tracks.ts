@@ -14,7 +14,9 @@ export interface Track {
   height?: number;
   sample_aspect_ratio?: string;
   pix_fmt?: string;
+  field_order?: string;
   color_space?: string;
+  color_primaries?: string;
   color_transfer?: string;
   side_data_list?: { rotation?: number }[];
 }
@@ -39,6 +41,10 @@ export async function hasSound(source: string): Promise<boolean> {
 
 export function isHdr({ color_transfer }: Track): boolean {
   return color_transfer === 'arib-std-b67' || color_transfer === 'smpte2084';
+}
+
+export function isInterlaced({ field_order = 'progressive' }: Track): boolean {
+  return field_order !== 'progressive';
 }
 
 export interface Size {

@@ -6,7 +6,11 @@ import {
   readPicture,
   worstDriftMs,
 } from '../../../../../../dev/testing/video-checks';
+import { ffmpeg } from '../../ffmpeg';
 import { fileOf, masterOf } from './files';
+
+const firstFrameOf = (file, format) =>
+  ffmpeg(['-i', file, '-frames:v', 1, '-pix_fmt', format, '-f', 'rawvideo', '-']);
 
 describe('picture', () => {
   test.each([
@@ -29,16 +33,14 @@ describe('picture', () => {
     expect(await readCounters(master)).toEqual(countFrom(0, 60));
   });
 
-  test('10-bit HDR becomes 8-bit BT.709', async () => {
-    const hlg = [
-      '-colorspace',
-      'bt2020nc',
-      '-color_primaries',
-      'bt2020',
-      '-color_trc',
-      'arib-std-b67',
-    ];
-    const file = await makeVideo({ sound: false, output: ['-pix_fmt', 'yuv420p10le', hlg] });
+  test.each([
+    [
+      'HLG',
+      ['-colorspace', 'bt2020nc', '-color_primaries', 'bt2020', '-color_trc', 'arib-std-b67'],
+    ],
+    ['PQ with no other tag', ['-color_trc', 'smpte2084']],
+  ])('10-bit %s becomes 8-bit BT.709', async (_name, tags) => {
+    const file = await makeVideo({ sound: false, output: ['-pix_fmt', 'yuv420p10le', tags] });
 
     const master = await masterOf(file);
 
@@ -47,6 +49,36 @@ describe('picture', () => {
       color_transfer: 'bt709',
     });
     expect(await readCounters(master)).toEqual(countFrom(0, 60));
+  });
+
+  test("a Display P3 screen's colours look the same in BT.709", async () => {
+    const file = await makeMedia('mp4', [
+      ['-f', 'lavfi', '-i', 'color=0x50B450:size=64x64:duration=0.2,format=rgb24'],
+      ['-vf', 'scale=out_color_matrix=bt709,format=yuv420p'],
+      ['-colorspace', 'bt709', '-color_primaries', 'smpte432'],
+    ]);
+    const [red, green] = await firstFrameOf(await masterOf(file), 'rgb24');
+    // The same green needs less red in the smaller gamut.
+    expect(red).toBeLessThan(0x50 - 30);
+    expect(Math.abs(green - 0xb4)).toBeLessThan(10);
+  });
+
+  test('interlaced video loses its comb', async () => {
+    const output = ['-flags', '+ildct', '-top', 1];
+    const filter = 'tinterlace=interleave_top';
+    const file = await makeVideo({
+      fps: 60,
+      height: 96,
+      sound: false,
+      container: 'ts',
+      filter,
+      output,
+    });
+
+    const pixels = await firstFrameOf(await masterOf(file), 'gray');
+
+    // The first cell is black in one field and white in the other.
+    expect(Math.abs(pixels[10 * 160 + 20] - pixels[11 * 160 + 20])).toBeLessThan(30);
   });
 
   test('a picture that changes size midway is fitted into the first size', async () => {
