@@ -6,6 +6,7 @@ import { storeCut, switchVersion, type PlaybackChange } from '../media/playback'
 import { removeRetiredFiles } from '../media/retired-files';
 import { withWorkspace } from '../media/workspace';
 import { removeUnder } from '../storage/object-store';
+import { isMasterComing } from '../uploads/job';
 import { filmstripsPrefix } from './get-filmstrip';
 import {
   failEdit,
@@ -24,8 +25,7 @@ export async function applyEdit(
   const queued = await findQueuedEdit(server.db, recordingId);
   if (queued) {
     const masterKey = queued.recording.sourceKey;
-    // The master's last task queues this one again.
-    if (!masterKey) return;
+    if (!masterKey) return awaitMaster(server, queued);
     try {
       await cutAndSwitch(server, queued, masterKey);
     } catch (error) {
@@ -36,6 +36,14 @@ export async function applyEdit(
   // This stands outside the branch so that a retry finishes what a run cut short had left.
   await removeRetiredFiles(server, recordingId);
   await removeUnder(server.objects, filmstripsPrefix(recordingId));
+}
+
+/** The master's last task queues the edit again, if there is to be one. */
+async function awaitMaster({ db }: Server, queued: QueuedEdit): Promise<void> {
+  if (await isMasterComing(db, queued.recordingRef.id)) return;
+  await whileQueued(queued, (transaction, now) => {
+    if (!now.recording.masterReady) failEdit(transaction, now);
+  });
 }
 
 function cutAndSwitch(server: Server, queued: QueuedEdit, masterKey: string): Promise<void> {

@@ -78,6 +78,12 @@ export function whileRunning(
   });
 }
 
+/** False once the job has ended, or the sweep has given up restarting it. */
+export async function isMasterComing(db: Firestore, recordingId: string): Promise<boolean> {
+  const upload = (await loadUpload(db, recordingId))?.upload;
+  return upload?.job?.finished === false && upload.dueAt !== undefined;
+}
+
 /** The objects that a job has made on its way to the master. */
 export function workKeysOf({ source, chunkKeys }: Job): string[] {
   return source ? [source.key, ...Object.values(chunkKeys)] : [];

@@ -3,8 +3,11 @@ import { countFrom, makeVideo } from '../../../../../dev/testing/video';
 import { download, readImageCounter, statusOf } from '../../../../../dev/testing/video-checks';
 import { insightsOf, recordings } from '../../core/collections';
 import { recordingPrefix } from '../../storage/object-store';
+import { MAX_RESTARTS, sweepUploads } from '../../uploads/sweep-uploads';
+import { sweepEdits } from '../sweep-edits';
 
 const range = (startMs, endMs) => ({ startMs, endMs });
+const hoursFromNow = (hours) => Date.now() + hours * 3_600_000;
 const silentVideo = async () => ({ file: await makeVideo({ seconds: 6, sound: false }) });
 
 async function edit(upload, segments, baseVersion) {
@@ -113,4 +116,26 @@ test('an edit saved before the master exists waits for it', async () => {
   await upload.runAllTasks();
 
   expect(await upload.playedCounters()).toEqual(countFrom(30, 180));
+});
+
+test('the sweep spares an edit whose master is still on its way', async () => {
+  const upload = await aCompletedUpload(await silentVideo());
+  await upload.runNextTask();
+  await upload.saveEdit([range(1000, 6000)]);
+
+  await sweepEdits(upload.server, hoursFromNow(1));
+
+  expect(await upload.recording()).toMatchObject({ editState: 'queued' });
+});
+
+test('an edit fails at once when its master has been given up on', async () => {
+  const upload = await aCompletedUpload(await silentVideo());
+  await upload.runNextTask();
+  for (const hours of countFrom(1, MAX_RESTARTS + 2))
+    await sweepUploads(upload.server, hoursFromNow(hours));
+  upload.server.tasks.queued.length = 0;
+
+  await edit(upload, [range(1000, 6000)], 1);
+
+  expect(await upload.recording()).toMatchObject({ editState: 'failed', status: 'ready' });
 });
