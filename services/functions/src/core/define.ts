@@ -157,7 +157,8 @@ export class Definer {
 
 /** The value as the schema tidies it, or a refusal that names the fault. */
 export function validated<Value>(schema: Schema, input: unknown): Value {
-  const { value, error } = schema.validate(input ?? null);
+  // A newer client may send an optional field that this server does not know yet.
+  const { value, error } = schema.validate(input ?? null, { stripUnknown: true });
   if (!error) return value as Value;
   const { message } = error;
   throw new Refusal(isRefusalCode(message) ? message : 'invalidRequest', { message });

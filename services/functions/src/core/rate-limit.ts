@@ -50,9 +50,9 @@ export async function spend(
   }
 }
 
-/** Gives back a use that bought nothing. */
-export function refund(db: Firestore, limit: RateLimit, subject: string): Promise<void> {
-  return spend(db, limit, subject, -1);
+/** Gives back uses that bought nothing. */
+export function refund(db: Firestore, limit: RateLimit, subject: string, uses = 1): Promise<void> {
+  return spend(db, limit, subject, -uses);
 }
 
 export async function renew(db: Firestore, limit: RateLimit, subject: string): Promise<void> {

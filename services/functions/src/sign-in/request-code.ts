@@ -30,14 +30,19 @@ export async function requestCode(
   { email }: RequestOf<'requestCode'>,
   client: Client,
 ): Promise<void> {
-  for (const limit of CODE_LIMITS) await spend(db, limit, email);
   const code = newCode();
+  const spent: RateLimit[] = [];
   try {
+    for (const limit of CODE_LIMITS) {
+      await spend(db, limit, email);
+      spent.push(limit);
+    }
     await spend(db, CLIENT_LIMIT, client.address);
     await mailer.send(codeMail(email, code));
   } catch (error) {
-    await Promise.all(CODE_LIMITS.map((limit) => refund(db, limit, email)));
+    await Promise.all(spent.map((limit) => refund(db, limit, email)));
     throw error;
   }
+  // Saved last, so that a resend which fails leaves the earlier code working.
   await saveCode(db, email, code);
 }

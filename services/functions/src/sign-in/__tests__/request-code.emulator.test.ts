@@ -76,6 +76,15 @@ test('an address gets only so many codes in an hour', async () => {
   expect(await refusalOf(request())).toBe('tooManyRequests');
 });
 
+test('a repeated try past the hourly limit is still told the real wait', async () => {
+  await spend(server.db, HOURLY_LIMIT, email, HOURLY_LIMIT.uses);
+  await refusalOf(request());
+
+  const { details } = await request().catch((refusal) => refusal);
+
+  expect(details.retryAfterSeconds).toBeGreaterThan(RESEND_WAIT_SECONDS);
+});
+
 test('one client gets only so many codes mailed in an hour', async () => {
   const client = { address: 'a busy client' };
   await spend(server.db, CLIENT_LIMIT, client.address, CLIENT_LIMIT.uses);
