@@ -1,23 +1,29 @@
 const { availableParallelism } = require('node:os');
+const phonePreset = require('./dev/testing/app/jest-preset');
 
 // A test's file name says what it needs: `.tsx` renders React Native, `.emulator.` the backend.
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/.local/', '/dist/package.json'],
 };
 
+const babelForNode = [
+  'babel-jest',
+  { presets: [['@babel/env', { targets: { node: 'current' } }], '@babel/typescript'] },
+];
+
 const onNode = {
   ...shared,
   testEnvironment: 'node',
   transformIgnorePatterns: ['/node_modules/(?!llama-tokenizer-js/)'],
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { presets: [['@babel/env', { targets: { node: 'current' } }], '@babel/typescript'] },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': babelForNode },
 };
 
-const onPhone = { ...shared, ...require('./dev/testing/app/jest-preset') };
+const onPhone = {
+  ...shared,
+  ...phonePreset,
+  // Server code that arranges a screen test uses `import()`, which the phone's Babel leaves to Metro.
+  transform: { '/services/functions/.+\\.ts$': babelForNode, ...phonePreset.transform },
+};
 
 // Jest runs these once, and only if a test of such a project is among those to run.
 const withBackend = {
