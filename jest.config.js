@@ -35,7 +35,6 @@ module.exports = {
   testTimeout: 120_000,
   // Tests mostly wait for the one backend: two workers pay on two cores, and more than four swamp it.
   maxWorkers: Math.min(4, Math.max(2, availableParallelism() - 1)),
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     { ...onNode, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
     { ...onNode, ...withBackend, displayName: 'server', testMatch: ['**/*.emulator.test.ts'] },
