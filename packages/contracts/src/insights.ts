@@ -1,7 +1,6 @@
 import Joi from 'joi';
-import { idSchema } from './fields';
 import type { Recording } from './recordings';
-import type { LibraryContext } from './teams';
+import { libraryContextSchema, type LibraryContext } from './teams';
 import type { Range } from './timeline';
 
 export const MAX_SEARCH_LENGTH = 120;
@@ -39,8 +38,6 @@ export interface InsightsApi {
   searchRecordings(request: LibraryContext & { query: string }): { hits: SearchHit[] };
 }
 
-export const searchRecordingsSchema = Joi.object({
-  orgId: idSchema.allow(null).default(null),
-  spaceId: idSchema.allow(null).default(null),
+export const searchRecordingsSchema = libraryContextSchema.keys({
   query: Joi.string().trim().allow('').max(MAX_SEARCH_LENGTH).required(),
 });
