@@ -9,10 +9,7 @@ import { useRuntime } from './use-runtime';
 
 export type Action<Input = void, Result = void> = UseMutationResult<Result, Error, Input>;
 
-/**
- * A change on the server. Offline it fails at once: Firestore would hold the write in memory,
- * where closing the app loses it unseen.
- */
+/** A change on the server. Offline it fails at once. */
 export function useAction<Input = void, Result = void>(
   run: (backend: Backend, input: Input) => Promise<Result>,
   options?: Omit<UseMutationOptions<Result, Error, Input>, 'mutationFn'>,

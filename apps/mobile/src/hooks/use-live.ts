@@ -4,8 +4,11 @@ import type { Unsubscribe } from '../ports/unsubscribe';
 import type { Backend } from '../services/backend';
 import type { Live } from '../services/live';
 import type { CacheKey } from '../stores/offline-cache';
-import type { AppError } from '../utils/app-error';
+import { AppError } from '../utils/app-error';
 import { useRuntime } from './use-runtime';
+
+/** A listener reports no error while its server can't be reached. It only stays silent. */
+const PATIENCE_MS = 12_000;
 
 interface LiveOptions<Value> {
   /** Names the value. A new key starts a new listener. */
@@ -41,7 +44,10 @@ export function useLive<Value>(options: LiveOptions<Value>): LiveResult<Value> {
       });
     }
 
+    const silence = setTimeout(() => answer(new AppError('offline')), PATIENCE_MS);
+
     function answer(failure: AppError | null): void {
+      clearTimeout(silence);
       setError(failure);
       setAnsweredRound(round);
     }
@@ -62,6 +68,7 @@ export function useLive<Value>(options: LiveOptions<Value>): LiveResult<Value> {
 
     return () => {
       wantsSaved = false;
+      clearTimeout(silence);
       setError(null);
       stop();
     };

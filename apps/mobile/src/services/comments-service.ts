@@ -6,18 +6,16 @@ import {
   type User,
 } from '@showfinch/contracts';
 import {
-  addDoc,
   collection,
   doc,
   getDoc,
   serverTimestamp,
-  setDoc,
-  updateDoc,
   type CollectionReference,
 } from 'firebase/firestore';
 import type { Backend } from './backend';
 import { rethrow } from './firebase-errors';
 import { liveQuery, type Live } from './live';
+import { write } from './write';
 
 export type NewComment = Pick<Comment, 'recordingId' | 'parentId' | 'timestampMs' | 'body'>;
 
@@ -43,18 +41,21 @@ export async function addComment(
   author: User,
   comment: NewComment,
 ): Promise<string> {
-  const { id } = await addDoc(commentsOf(backend, comment.recordingId), {
+  const reference = doc(commentsOf(backend, comment.recordingId));
+  const fields = {
     ...comment,
     authorId: author.id,
     authorName: author.displayName,
     deleted: false,
     createdAt: serverTimestamp(),
-  }).catch(rethrow);
-  return id;
+  };
+  await write(backend, (changes) => changes.set(reference, fields));
+  return reference.id;
 }
 
 export function deleteComment(backend: Backend, { recordingId, id }: Comment): Promise<void> {
-  return updateDoc(doc(commentsOf(backend, recordingId), id), DELETED_COMMENT).catch(rethrow);
+  const reference = doc(commentsOf(backend, recordingId), id);
+  return write(backend, (changes) => changes.update(reference, DELETED_COMMENT));
 }
 
 /** The rules refuse a repeat within the same second of video, which is no failure to the user. */
@@ -62,9 +63,9 @@ export async function addReaction(backend: Backend, reaction: Omit<Reaction, 'id
   const { recordingId, userId, emoji, timestampMs } = reaction;
   const reference = doc(reactionsOf(backend, recordingId), reactionId(userId, emoji, timestampMs));
   try {
-    await setDoc(reference, reaction);
+    await write(backend, (changes) => changes.set(reference, reaction));
   } catch (error) {
     const earlier = await getDoc(reference).catch(rethrow);
-    if (!earlier.exists()) rethrow(error);
+    if (!earlier.exists()) throw error;
   }
 }

@@ -5,6 +5,8 @@ const BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'permission-denied': 'notAllowed',
   'not-found': 'notFound',
   unavailable: 'offline',
+  cancelled: 'offline',
+  'deadline-exceeded': 'offline',
   'functions/deadline-exceeded': 'offline',
   'functions/unauthenticated': 'signedOut',
   'auth/network-request-failed': 'offline',

@@ -1,17 +1,9 @@
 import type { Folder, LibraryContext } from '@showfinch/contracts';
-import {
-  addDoc,
-  collection,
-  doc,
-  query,
-  serverTimestamp,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
 import type { Backend } from './backend';
 import { call } from './call';
-import { rethrow } from './firebase-errors';
 import { liveQuery, type Live } from './live';
+import { write } from './write';
 
 export function liveFolders({ db }: Backend, uid: string, context: LibraryContext): Live<Folder[]> {
   const { orgId, spaceId } = context;
@@ -21,19 +13,21 @@ export function liveFolders({ db }: Backend, uid: string, context: LibraryContex
 
 /** Gives the new folder's id. */
 export async function createFolder(
-  { db }: Backend,
+  backend: Backend,
   ownerId: string,
   { orgId, spaceId }: LibraryContext,
   name: string,
 ): Promise<string> {
   const place = { orgId: spaceId ? orgId : null, spaceId };
   const folder = { ...place, ownerId, name, createdAt: serverTimestamp() };
-  const { id } = await addDoc(collection(db, 'folders'), folder).catch(rethrow);
-  return id;
+  const reference = doc(collection(backend.db, 'folders'));
+  await write(backend, (changes) => changes.set(reference, folder));
+  return reference.id;
 }
 
-export function renameFolder({ db }: Backend, folderId: string, name: string): Promise<void> {
-  return updateDoc(doc(db, 'folders', folderId), { name }).catch(rethrow);
+export function renameFolder(backend: Backend, folderId: string, name: string): Promise<void> {
+  const reference = doc(backend.db, 'folders', folderId);
+  return write(backend, (changes) => changes.update(reference, { name }));
 }
 
 export async function deleteFolder(backend: Backend, folderId: string): Promise<void> {

@@ -3,13 +3,11 @@ import {
   collection,
   doc,
   getDoc,
-  getDocs,
+  getDocsFromServer,
   limit,
   orderBy,
   query,
-  updateDoc,
   where,
-  writeBatch,
   type CollectionReference,
   type DocumentReference,
   type Query,
@@ -18,6 +16,7 @@ import { AppError } from '../utils/app-error';
 import type { Backend } from './backend';
 import { rethrow } from './firebase-errors';
 import { fromSnapshot, liveQuery, type Live } from './live';
+import { write } from './write';
 
 /** The badge counts no further, so that it reads few documents however much is unread. */
 const MOST_UNREAD_COUNTED = 10;
@@ -45,10 +44,10 @@ export function liveUnread(backend: Backend, uid: string): Live<InboxItem[]> {
 }
 
 export async function markAllRead(backend: Backend, uid: string): Promise<void> {
-  const unread = await getDocs(unreadOf(backend, uid)).catch(rethrow);
-  const batch = writeBatch(backend.db);
-  unread.forEach(({ ref }) => batch.update(ref, { read: true }));
-  await batch.commit().catch(rethrow);
+  const unread = await getDocsFromServer(unreadOf(backend, uid)).catch(rethrow);
+  await write(backend, (changes) =>
+    unread.forEach(({ ref }) => changes.update(ref, { read: true })),
+  );
 }
 
 /** Marks an item as read, and finds the moment that it tells of. An invitation has none. */
@@ -59,7 +58,8 @@ export async function openItem(
 ): Promise<Moment | null> {
   const itemRef = doc(inboxOf(backend, uid), itemId);
   const item = await readDocument<InboxItem>(itemRef);
-  await updateDoc(itemRef, { read: true }).catch(rethrow);
+  // Opening does not wait for the mark. If that fails, the item just stays unread.
+  write(backend, (changes) => changes.update(itemRef, { read: true })).catch(() => undefined);
   if (item.kind === 'invitation') return null;
   const recording = await readDocument<Recording>(doc(backend.db, 'recordings', item.recordingId));
   if (item.kind === 'video') return { recording };

@@ -11,15 +11,14 @@ import {
   orderBy,
   query,
   serverTimestamp,
-  updateDoc,
   where,
   type Query,
 } from 'firebase/firestore';
 import { batched } from '../utils/batch';
 import type { Backend } from './backend';
 import { call } from './call';
-import { rethrow } from './firebase-errors';
 import { liveDocument, liveQuery, type Live } from './live';
+import { write } from './write';
 
 export interface LibraryView {
   uid: string;
@@ -49,12 +48,13 @@ export function liveRecording({ db }: Backend, recordingId: string): Live<Record
 }
 
 export function updateRecording(
-  { db }: Backend,
+  backend: Backend,
   recordingId: string,
   change: Pick<Recording, 'title'> | Pick<Recording, 'folderId'>,
 ): Promise<void> {
   const fields = { ...change, updatedAt: serverTimestamp() };
-  return updateDoc(doc(db, 'recordings', recordingId), fields).catch(rethrow);
+  const reference = doc(backend.db, 'recordings', recordingId);
+  return write(backend, (changes) => changes.update(reference, fields));
 }
 
 export async function deleteRecording(backend: Backend, recordingId: string): Promise<void> {
