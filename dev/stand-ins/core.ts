@@ -1,3 +1,4 @@
+import type { Foreground } from '@showfinch/mobile/src/ports/foreground';
 import type { AppStorage } from '@showfinch/mobile/src/ports/key-value-store';
 import type { Links } from '@showfinch/mobile/src/ports/links';
 import type { Network } from '@showfinch/mobile/src/ports/network';
@@ -47,6 +48,19 @@ export class FakeNetwork implements Network {
   }
 }
 
+export class FakeForeground implements Foreground {
+  private readonly listeners = new Set<() => void>();
+
+  onEnter(listener: () => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  enter(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+}
+
 export class FakeLinks implements Links {
   hasOpenedSystemSettings = false;
   private listener: ((url: string) => void) | null = null;
@@ -72,6 +86,7 @@ export class FakeLinks implements Links {
 
 export interface CoreStandIns extends CorePorts {
   clipboard: CorePorts['clipboard'] & { text: string };
+  foreground: FakeForeground;
   keychain: FakeStorage;
   links: FakeLinks;
   network: FakeNetwork;
@@ -87,6 +102,7 @@ export function createCoreStandIns(items?: Record<string, string>): CoreStandIns
       },
     },
     deviceInfo: { appVersion: '0.1.0', freeDiskBytes: async () => 64 * 2 ** 30 },
+    foreground: new FakeForeground(),
     keychain: new FakeStorage(items),
     links: new FakeLinks(),
     network: new FakeNetwork(),

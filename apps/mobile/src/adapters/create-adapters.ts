@@ -5,6 +5,7 @@ import { createActivityAdapters } from './activity-adapters';
 import { createCaptureAdapters } from './capture-adapters';
 import { clipboard } from './clipboard';
 import { deviceInfo } from './device-info';
+import { foreground } from './foreground';
 import { keychain } from './keychain';
 import { links } from './links';
 import { createNativeAdapters } from './native-adapters';
@@ -16,6 +17,7 @@ export function createAdapters(backend: Backend, functionsUrl: string): Ports {
   return {
     clipboard,
     deviceInfo,
+    foreground,
     keychain,
     links,
     network,

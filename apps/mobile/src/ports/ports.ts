@@ -2,6 +2,7 @@ import type { ActivityPorts } from './activity-ports';
 import type { CapturePorts } from './capture-ports';
 import type { Clipboard } from './clipboard';
 import type { DeviceInfo } from './device-info';
+import type { Foreground } from './foreground';
 import type { AppStorage, KeyValueStore } from './key-value-store';
 import type { Links } from './links';
 import type { NativePorts } from './native-ports';
@@ -11,6 +12,7 @@ import type { PlaybackPorts } from './playback-ports';
 export interface CorePorts {
   clipboard: Clipboard;
   deviceInfo: DeviceInfo;
+  foreground: Foreground;
   keychain: KeyValueStore;
   links: Links;
   network: Network;

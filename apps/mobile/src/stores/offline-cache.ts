@@ -11,13 +11,17 @@ export interface OfflineCache {
   remove(matches: (key: CacheKey) => boolean): Promise<void>;
 }
 
+/** The lists come again from the server, so storage that is full or failing is no error here. */
 export function createOfflineCache(storage: AppStorage): OfflineCache {
+  async function read<Value>(key: CacheKey): Promise<Value | undefined> {
+    const text = await storage.getItem(nameOf(key));
+    return text === null ? undefined : (JSON.parse(text) as Value);
+  }
+
   return {
-    async read<Value>(key: CacheKey) {
-      const text = await storage.getItem(PREFIX + JSON.stringify(key));
-      return text === null ? undefined : (JSON.parse(text) as Value);
-    },
-    write: (key, value) => storage.setItem(PREFIX + JSON.stringify(key), JSON.stringify(value)),
+    read: <Value>(key: CacheKey) => read<Value>(key).catch(() => undefined),
+    write: (key, value) =>
+      storage.setItem(nameOf(key), JSON.stringify(value)).catch(() => undefined),
     async remove(matches) {
       const names = await storage.getAllKeys();
       const doomed = names.filter(
@@ -26,4 +30,8 @@ export function createOfflineCache(storage: AppStorage): OfflineCache {
       await storage.removeMany(doomed);
     },
   };
+}
+
+function nameOf(key: CacheKey): string {
+  return PREFIX + JSON.stringify(key);
 }

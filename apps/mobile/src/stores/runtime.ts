@@ -11,6 +11,7 @@ import { createNetworkStore, type NetworkStore } from './network-store';
 import { createOfflineCache, type OfflineCache } from './offline-cache';
 import { keepSession } from './session-keeper';
 import { createSessionStore, type SessionStore } from './session-store';
+import { createTimeStore, type TimeStore } from './time-store';
 import { createToastStore, type ToastStore } from './toast-store';
 
 /** The app without its screens. It outlives them, so uploads go on after a crash or with none. */
@@ -20,6 +21,7 @@ export interface Runtime extends Capture {
   session: SessionStore;
   network: NetworkStore;
   openedLink: LinkStore;
+  time: TimeStore;
   toasts: ToastStore;
   queries: QueryClient;
   offlineCache: OfflineCache;
@@ -31,6 +33,7 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
   const session = createSessionStore();
   const network = createNetworkStore();
   const openedLink = createLinkStore();
+  const time = createTimeStore(ports);
   const queries = createQueryClient();
   const offlineCache = createOfflineCache(ports.storage);
   const { stop: stopCapture, ...capture } = createCapture(backend, ports, session);
@@ -39,8 +42,9 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
     ports.network.watch((isOnline) => {
       network.setState({ isOnline });
       void followNetwork(backend, isOnline);
-      if (isOnline) void retryFailedQueries(queries);
+      if (isOnline) void catchUp(queries);
     }),
+    ports.foreground.onEnter(() => void catchUp(queries)),
     ports.links.watch((url) => openedLink.setState({ url })),
     session.subscribe(({ user }, previous) => {
       if (user || !previous.user) return;
@@ -50,6 +54,7 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
     keepSession(session, backend, ports),
     followUser(session, backend, (uid) => capture.queue.erase(uid)),
     stopCapture,
+    time.stop,
     () => queries.clear(),
   ];
 
@@ -60,6 +65,7 @@ export function createRuntime(backend: Backend, ports: Ports): Runtime {
     session,
     network,
     openedLink,
+    time,
     toasts: createToastStore(),
     queries,
     offlineCache,
@@ -79,6 +85,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function retryFailedQueries(queries: QueryClient): Promise<void> {
-  return queries.refetchQueries({ type: 'active', predicate: ({ state }) => state.error !== null });
+/** Asks again for what failed or may have changed while the phone was offline or the app was away. */
+function catchUp(queries: QueryClient): Promise<void> {
+  return queries.refetchQueries({ type: 'active', stale: true });
 }

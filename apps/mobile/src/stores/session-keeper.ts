@@ -18,8 +18,13 @@ export function keepSession(
   backend: Backend,
   ports: CorePorts,
 ): Unsubscribe {
-  const stopSaving = session.subscribe(({ user, place }) => void save(ports, { user, place }));
-  const watchingAuth = restore(backend, ports).then((saved) => {
+  const stopSaving = session.subscribe(({ user, place }, previous) => {
+    if (user === previous.user && place === previous.place) return;
+    // A keychain that fails costs a sign-in at the next launch, and nothing now.
+    save(ports, { user, place }).catch(() => undefined);
+  });
+  const restoring = restore(backend, ports).catch(() => null);
+  const watchingAuth = restoring.then((saved) => {
     session.setState({ ...saved, isRestored: true });
     return onSignedOut(backend, session.getState().clear);
   });
@@ -37,12 +42,15 @@ function save({ keychain }: CorePorts, saved: SavedSession): Promise<void> {
 }
 
 async function restore(backend: Backend, ports: CorePorts): Promise<SavedSession | null> {
-  // iOS keeps keychain items after an app is removed. A new install starts signed out all the same.
-  if (!(await ports.storage.getItem(INSTALLED_KEY))) {
-    await signOut(backend);
-    await ports.storage.setItem(INSTALLED_KEY, 'true');
-    return null;
-  }
+  // The keychain comes first: it waits for the phone's first unlock, and storage would fail.
   const text = await ports.keychain.getItem(SESSION_KEY);
-  return text === null ? null : (JSON.parse(text) as SavedSession);
+  if (await ports.storage.getItem(INSTALLED_KEY)) {
+    return text === null ? null : (JSON.parse(text) as SavedSession);
+  }
+
+  // iOS keeps keychain items after an app is removed. A new install starts signed out all the same.
+  await signOut(backend);
+  await ports.keychain.removeItem(SESSION_KEY);
+  await ports.storage.setItem(INSTALLED_KEY, 'true');
+  return null;
 }

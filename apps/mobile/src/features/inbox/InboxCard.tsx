@@ -13,7 +13,7 @@ import { IconTile } from '../../components/Icon';
 import { InvitationAnswers } from '../../components/InvitationAnswers';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatAge } from '../../i18n/format';
+import { useAge } from '../../hooks/use-age';
 import type { Tone } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { tw } from '../../theme/tw';
@@ -54,6 +54,7 @@ export function InboxCard({ item, onOpen }: InboxCardProps): ReactNode {
 function Summary({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
   const { headline, subject, quote } = describeItem(item);
+  const age = useAge(item.createdAt);
   return (
     <View style={tw`flex-row gap-3`}>
       <IconTile {...TILES[item.kind]} />
@@ -72,7 +73,7 @@ function Summary({ item }: { item: InboxItem }): ReactNode {
             {subject}
           </Text>
           <Text variant="caption" color="muted" style={tw`shrink-0`}>
-            {formatAge(item.createdAt)}
+            {age}
           </Text>
         </View>
       </View>

@@ -13,8 +13,9 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
+import { useAge } from '../../hooks/use-age';
 import { useShowRecording } from '../../hooks/use-show-recording';
-import { formatAge, formatCount } from '../../i18n/format';
+import { formatCount } from '../../i18n/format';
 import { shadows } from '../../theme/shadows';
 import { tw } from '../../theme/tw';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -29,6 +30,7 @@ export const RecordingCard = memo(function RecordingCard(props: RecordingCardPro
   const showRecording = useShowRecording();
   const known = props.recording ?? { ...props.take, thumbnailKey: null };
   const { status } = take ?? known;
+  const age = useAge(known.createdAt);
 
   function open(): void {
     if (recording) showRecording(recording);
@@ -60,7 +62,7 @@ export const RecordingCard = memo(function RecordingCard(props: RecordingCardPro
         )}
         <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
           <Text variant="caption" color="muted">
-            {formatAge(known.createdAt)}
+            {age}
           </Text>
           {recording && !take && <Counts recording={recording} />}
         </View>

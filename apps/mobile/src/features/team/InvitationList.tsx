@@ -8,8 +8,8 @@ import { RowGroup } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
+import { useAge } from '../../hooks/use-age';
 import { useLive } from '../../hooks/use-live';
-import { formatAge } from '../../i18n/format';
 import { liveInvitationsFrom, withdrawInvitation } from '../../services/invitations-service';
 import type { Team } from '../../services/teams-service';
 import { InviteDialog } from './InviteDialog';
@@ -28,20 +28,10 @@ export function InvitationList({ team }: { team: Team }): ReactNode {
       <RowGroup title={t('team.invitations')}>
         <Row icon={UserPlus} title={t('team.invite.title')} onPress={() => setIsInviting(true)} />
         {invitations?.map((invitation) => (
-          <Row
+          <InvitationRow
             key={invitation.id}
-            icon={Mail}
-            tone="amber"
-            title={invitation.email}
-            subtitle={t('team.invited', { age: formatAge(invitation.createdAt) })}
-            trailing={
-              <IconButton
-                icon={X}
-                label={t('team.withdraw.action', { email: invitation.email })}
-                color="secondary"
-                onPress={() => setWithdrawing(invitation)}
-              />
-            }
+            invitation={invitation}
+            onWithdraw={() => setWithdrawing(invitation)}
           />
         ))}
       </RowGroup>
@@ -57,5 +47,27 @@ export function InvitationList({ team }: { team: Team }): ReactNode {
         />
       )}
     </>
+  );
+}
+
+function InvitationRow(props: { invitation: Invitation; onWithdraw(): void }): ReactNode {
+  const { email, createdAt } = props.invitation;
+  const { t } = useTranslation();
+  const age = useAge(createdAt);
+  return (
+    <Row
+      icon={Mail}
+      tone="amber"
+      title={email}
+      subtitle={t('team.invited', { age })}
+      trailing={
+        <IconButton
+          icon={X}
+          label={t('team.withdraw.action', { email })}
+          color="secondary"
+          onPress={props.onWithdraw}
+        />
+      }
+    />
   );
 }

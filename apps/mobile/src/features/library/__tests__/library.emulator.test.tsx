@@ -32,6 +32,15 @@ describe('the grid', () => {
     expect(card).toHaveTextContent(['1:00', 'Roadmap', 'Olive Owner', 'Just now', 0, 0].join(''));
   });
 
+  test('a card’s age is right after hours in the background', async () => {
+    const { phone } = await aPhoneInASpace();
+    await phone.ports.clock.advance(3.5 * 3_600_000);
+
+    phone.ports.foreground.enter();
+
+    expect(await phone.see('3h ago', 5000)).toBeOnTheScreen();
+  });
+
   test('a card gets a signed URL for its thumbnail', async () => {
     const { phone, recording } = await aPhoneInASpace();
 
@@ -89,6 +98,17 @@ describe('offline', () => {
     phone.launch();
 
     expect(await phone.see('Roadmap', 10_000)).toBeOnTheScreen();
+  });
+
+  test('a list that gets no reply says so instead of spinning on', async () => {
+    const { member } = await aTeam(server);
+    const phone = await aPhone(member);
+    await phone.see('General');
+    phone.radio.stall();
+
+    await phone.tap('General');
+
+    expect(await phone.see(/can’t reach its server/)).toBeOnTheScreen();
   });
 
   test('the list catches up when the network returns', async () => {

@@ -53,6 +53,15 @@ test('a new view is in the totals on the next visit', async () => {
   expect(await phone.see('10 views')).toBeOnTheScreen();
 });
 
+test('a new view is in the totals when the app comes back to the front', async () => {
+  const { phone, demo, member } = await anOwnerOnStats();
+  await call('countView', { shareSlug: demo.shareSlug }, member);
+
+  phone.ports.foreground.enter();
+
+  expect(await phone.see('10 views')).toBeOnTheScreen();
+});
+
 test("a teammate's comment and reaction reach the recording's counts", async () => {
   const { phone, demo, member } = await anOwnerOnStats();
 
