@@ -33,13 +33,6 @@ export abstract class Hands {
     fireEvent.changeText(field, text);
   }
 
-  async toggle(name: Name): Promise<void> {
-    const find = (): Element | undefined =>
-      this.front.queryAllByRole('switch', { name }).find(({ props }) => !props.disabled);
-    const toggle = await this.until(`a switch "${name}"`, find);
-    fireEvent(toggle, 'valueChange', !toggle.props.value);
-  }
-
   /** Waits for a text or a label, and fails the test if it never shows. */
   see(text: Name, timeoutMs?: number): Promise<Element> {
     return this.until(`"${text}"`, () => this.find(text), timeoutMs);

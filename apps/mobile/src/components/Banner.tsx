@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { useIsOnline } from '../hooks/use-is-online';
 import type { Tone } from '../theme/colors';
 import { tw } from '../theme/tw';
+import { AnnouncedText } from './AnnouncedText';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -21,9 +21,9 @@ export function Banner({ icon, tone, text, children }: BannerProps): ReactNode {
   return (
     <View style={tw`flex-row items-center gap-2.5 rounded-control bg-${tone}Tint px-3.5`}>
       <Icon icon={icon} color={tone} size={18} />
-      <Text role="alert" aria-live="polite" variant="label" color={tone} style={tw`flex-1 py-2.5`}>
+      <AnnouncedText variant="label" color={tone} style={tw`flex-1 py-2.5`}>
         {text}
-      </Text>
+      </AnnouncedText>
       {children}
     </View>
   );

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '../theme/colors';
 import { shadows } from '../theme/shadows';
@@ -24,16 +25,21 @@ export interface DialogProps {
 /** Shows while it is mounted. A stray tap beside it does not close it, so no typed text is lost. */
 export function Dialog({ icon, tone, title, text, onClose, children }: DialogProps): ReactNode {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // A link or a take's end can open another screen, and iOS would leave the question standing on it.
+  if (!useIsFocused()) return null;
+
   return (
-    <Overlay onClose={onClose} onScrimPress={Keyboard.dismiss}>
+    <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[tw`flex-1`, { paddingTop: top }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`grow items-center justify-center p-5`}
+          contentContainerStyle={[
+            tw`grow items-center justify-center p-5`,
+            { paddingBottom: bottom + 20 },
+          ]}
         >
           <View
-            onAccessibilityEscape={onClose}
             style={[tw`w-full max-w-dialog gap-3 rounded-sheet bg-white p-5`, shadows.floating]}
           >
             <View style={tw`flex-row items-center gap-3`}>

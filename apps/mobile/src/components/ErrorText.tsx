@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { errorMessage } from '../i18n/error-message';
-import { Text } from './Text';
+import { AnnouncedText } from './AnnouncedText';
 
 interface ErrorTextProps {
   error: unknown;
@@ -11,8 +11,8 @@ interface ErrorTextProps {
 export function ErrorText({ error, onStage = false }: ErrorTextProps): ReactNode {
   if (!error) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color={onStage ? 'stageRed' : 'red'}>
+    <AnnouncedText variant="caption" color={onStage ? 'stageRed' : 'red'}>
       {errorMessage(error)}
-    </Text>
+    </AnnouncedText>
   );
 }

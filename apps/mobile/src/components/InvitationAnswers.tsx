@@ -28,13 +28,13 @@ export function InvitationAnswers({ invitationId, orgName }: InvitationAnswersPr
       busy={answer.isPending && answer.variables === accept}
       disabled={answer.isPending || answer.isSuccess}
       onPress={() => answer.mutate(accept)}
-      style={tw`flex-1`}
+      style={tw`grow`}
     />
   );
   return (
     <>
       <ErrorText error={answer.error} />
-      <View style={tw`flex-row gap-3`}>
+      <View style={tw`flex-row flex-wrap gap-3`}>
         {button(false)}
         {button(true)}
       </View>

@@ -2,14 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../hooks/use-is-online';
 import { errorMessage } from '../i18n/error-message';
-import { colors } from '../theme/colors';
 import { tw } from '../theme/tw';
 import { AppError } from '../utils/app-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
 
 interface LoadStateProps {
   /** A result of `useLive` or `useQuery`. Null data is a document that does not exist. */
@@ -32,12 +31,5 @@ export function LoadState({ of }: LoadStateProps): ReactNode {
       </EmptyState>
     );
   }
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.blue}
-      style={tw`py-16`}
-    />
-  );
+  return <Spinner size="large" style={tw`py-16`} />;
 }

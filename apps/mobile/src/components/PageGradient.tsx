@@ -8,7 +8,8 @@ export function PageGradient(): ReactNode {
   const id = useId();
   return (
     <View aria-hidden style={tw`absolute inset-0 bg-page`}>
-      <Svg width="100%" height="100%">
+      {/* On Android, a shape sized in percent keeps its first size when the phone turns. */}
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">
             {pageGradient.map(({ offset, color, opacity }) => (
@@ -16,7 +17,7 @@ export function PageGradient(): ReactNode {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        <Rect width={100} height={100} fill={`url(#${id})`} />
       </Svg>
     </View>
   );

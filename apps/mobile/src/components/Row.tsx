@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-import { colors, type Tone } from '../theme/colors';
+import { View } from 'react-native';
+import type { Tone } from '../theme/colors';
 import { tw } from '../theme/tw';
 import { Icon, IconTile } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,11 +26,11 @@ function RowContent({ title, subtitle, icon, tone, leading }: RowContentProps): 
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="row" color={tone === 'red' ? 'red' : 'ink'} numberOfLines={2}>
+        <Text variant="row" color={tone === 'red' ? 'red' : 'ink'}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="secondary" numberOfLines={3}>
+          <Text variant="caption" color="secondary">
             {subtitle}
           </Text>
         )}
@@ -64,35 +65,18 @@ export function Row({ onPress, disabled, trailing, ...content }: RowProps): Reac
 
 interface ChoiceRowProps extends RowContentProps {
   chosen: boolean;
+  /** This choice is being saved. */
+  busy?: boolean;
   onPress(): void;
   disabled?: boolean;
 }
 
-export function ChoiceRow({ chosen, onPress, disabled, ...content }: ChoiceRowProps): ReactNode {
+export function ChoiceRow(props: ChoiceRowProps): ReactNode {
+  const { chosen, busy, onPress, disabled, ...content } = props;
   return (
     <Touchable role="radio" aria-checked={chosen} style={ROW} disabled={disabled} onPress={onPress}>
       <RowContent {...content} />
-      {chosen && <Icon icon={Check} color="blue" />}
+      {busy ? <Spinner /> : chosen && <Icon icon={Check} color="blue" />}
     </Touchable>
   );
-}
-
-interface SwitchRowProps extends RowContentProps {
-  value: boolean;
-  onChange(value: boolean): void;
-  disabled?: boolean;
-}
-
-export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps): ReactNode {
-  const toggle = (
-    <Switch
-      aria-label={content.title}
-      value={value}
-      onValueChange={onChange}
-      disabled={disabled}
-      trackColor={{ true: colors.blue, false: colors.fieldLine }}
-      thumbColor={colors.white}
-    />
-  );
-  return <Row {...content} trailing={toggle} />;
 }

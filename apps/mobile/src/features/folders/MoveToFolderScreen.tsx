@@ -64,6 +64,7 @@ function FolderChoices({ recording }: { recording: Recording }): ReactNode {
             icon={choice.id ? FolderIcon : LayoutGrid}
             title={choice.name}
             chosen={choice.id === recording.folderId}
+            busy={move.isPending && move.variables === choice.id}
             disabled={move.isPending}
             onPress={() => moveTo(choice)}
           />

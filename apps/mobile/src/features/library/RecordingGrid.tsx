@@ -3,17 +3,17 @@ import type { LibraryContext } from '@showfinch/contracts';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { LoadState } from '../../components/LoadState';
 import { useContentStyle } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { useLivePages } from '../../hooks/use-live-pages';
 import { useQueuedTakes } from '../../hooks/use-queued-takes';
 import { useUser } from '../../hooks/use-session';
 import { liveLibrary } from '../../services/recordings-service';
-import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import { EmptyLibrary } from './EmptyLibrary';
 import { libraryItems, type LibraryItem } from './library-items';
@@ -71,6 +71,8 @@ export function RecordingGrid({ context, folderId, onLeaveFolder }: RecordingGri
       contentContainerStyle={[contentStyle, { gap: GAP }]}
       refreshing={isOnline && library.isRefetching}
       onRefresh={library.refetch}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       onEndReached={library.loadMore}
       ListEmptyComponent={empty}
       ListHeaderComponent={
@@ -79,7 +81,7 @@ export function RecordingGrid({ context, folderId, onLeaveFolder }: RecordingGri
       // The footer's height also keeps the last row clear of the + button.
       ListFooterComponent={
         <View style={tw`h-12 justify-center`}>
-          {isOnline && library.isLoadingMore && <ActivityIndicator color={colors.blue} />}
+          {isOnline && library.isLoadingMore && <Spinner />}
         </View>
       }
     />

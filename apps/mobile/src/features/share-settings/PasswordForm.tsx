@@ -56,21 +56,21 @@ export function PasswordForm({ recording }: { recording: Recording }): ReactNode
           returnKeyType="done"
           onSubmitEditing={() => save()}
         />
-        <View style={tw`flex-row gap-3`}>
+        <View style={tw`flex-row flex-wrap gap-3`}>
           {recording.hasPassword && (
             <Button
               look="neutral"
               label={t('sharing.password.clear')}
               busy={change.isPending && isClearing}
               onPress={() => setPassword(null)}
-              style={tw`flex-1`}
+              style={tw`grow`}
             />
           )}
           <Button
             label={t('common.save')}
             busy={change.isPending && !isClearing}
             onPress={save}
-            style={tw`flex-1`}
+            style={tw`grow`}
           />
         </View>
       </Card>

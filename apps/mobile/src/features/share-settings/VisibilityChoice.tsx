@@ -42,6 +42,7 @@ export function VisibilityChoice({ recording }: { recording: Recording }): React
             title={t(`sharing.visibility.${visibility}.title`)}
             subtitle={t(`sharing.visibility.${visibility}.text`)}
             chosen={visibility === recording.visibility}
+            busy={change.isPending && change.variables.visibility === visibility}
             disabled={change.isPending}
             onPress={() => choose(visibility)}
           />

@@ -3,10 +3,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AnnouncedText } from '../../components/AnnouncedText';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/use-action';
 import { i18n } from '../../i18n';
 import { inviteMembers } from '../../services/invitations-service';
@@ -46,9 +46,9 @@ export function InviteDialog({ orgId, onClose }: { orgId: string; onClose(): voi
         style={tw`h-28 py-3`}
       />
       {formState.isSubmitted && problem !== null && (
-        <Text role="alert" aria-live="polite" variant="caption" color="red">
+        <AnnouncedText variant="caption" color="red">
           {problem}
-        </Text>
+        </AnnouncedText>
       )}
       <Button
         label={t('team.invite.send', { count: addresses.emails.length })}
