@@ -1,15 +1,15 @@
-import { CODE_LENGTH } from '@showfinch/contracts';
+import { CODE_LENGTH, isRefusalCode } from '@showfinch/contracts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
+import { Spinner } from '../../components/Spinner';
 import { useAction } from '../../hooks/use-action';
 import { useBackButton } from '../../hooks/use-back-button';
 import { useSession } from '../../hooks/use-session';
 import { useToast } from '../../hooks/use-toast';
 import { requestCode, signInWithCode } from '../../services/sign-in-service';
-import { colors } from '../../theme/colors';
+import { errorCodeOf } from '../../utils/app-error';
 import { CodeInput } from './CodeInput';
 import { Welcome } from './Welcome';
 
@@ -27,7 +27,9 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
 
   const verify = useAction((backend, typed: string) => signInWithCode(backend, email, typed), {
     onSuccess: (user) => setUser(user),
-    onError: () => setCode(''),
+    onError(error) {
+      if (isRefusalCode(errorCodeOf(error))) setCode('');
+    },
   });
   const resend = useAction((backend) => requestCode(backend, email), {
     onMutate: verify.reset,
@@ -45,8 +47,9 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactNode {
     <Welcome title={t('signIn.codeTitle')} text={t('signIn.codeText', { email })}>
       <CodeInput value={code} onChange={enter} isRefused={verify.isError && code === ''} />
       <ErrorText error={resend.error ?? verify.error} />
-      {verify.isPending && (
-        <ActivityIndicator aria-label={t('signIn.checking')} color={colors.blue} />
+      {verify.isPending && <Spinner label={t('signIn.checking')} />}
+      {verify.isError && code.length === CODE_LENGTH && (
+        <Button label={t('common.retry')} onPress={() => enter(code)} />
       )}
       <Button
         look="secondary"

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/use-action';
 import { requestCode } from '../../services/sign-in-service';
 import { tw } from '../../theme/tw';
+import { errorCodeOf } from '../../utils/app-error';
 import { Welcome } from './Welcome';
 
 interface EmailStepProps {
@@ -19,7 +20,11 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({ defaultValues: { email } });
   const send = useAction(requestCode, { onSuccess: (_, sentTo) => onSent(sentTo) });
-  const submit = handleSubmit((form) => send.mutate(form.email.trim()));
+  const submit = handleSubmit((form) => {
+    if (!send.isPending) send.mutate(form.email.trim());
+  });
+  const wasSentLately = send.isError && errorCodeOf(send.error) === 'tooManyRequests';
+
   return (
     <Welcome title={t('common.appName')} text={t('signIn.tagline')}>
       <Field
@@ -36,6 +41,13 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactNode {
         onSubmitEditing={() => submit()}
       />
       <Button label={t('signIn.sendCode')} busy={send.isPending} onPress={submit} />
+      {wasSentLately && (
+        <Button
+          look="secondary"
+          label={t('signIn.haveCode')}
+          onPress={() => onSent(send.variables)}
+        />
+      )}
       <Text variant="caption" color="muted" style={tw`text-center`}>
         {t('signIn.emailHint')}
       </Text>

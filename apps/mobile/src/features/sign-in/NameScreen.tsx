@@ -5,13 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { useAction } from '../../hooks/use-action';
+import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-session';
+import { signOut } from '../../services/session-service';
 import { renameUser } from '../../services/user-service';
 import { Welcome } from './Welcome';
 
 /** Shows until the account has a name. */
 export function NameScreen(): ReactNode {
   const { t } = useTranslation();
+  const runtime = useRuntime();
   const { id: uid } = useUser();
   const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
   const save = useAction((backend, name: string) => renameUser(backend, uid, name));
@@ -31,6 +34,11 @@ export function NameScreen(): ReactNode {
         onSubmitEditing={() => submit()}
       />
       <Button label={t('signIn.continue')} busy={save.isPending} onPress={submit} />
+      <Button
+        look="plain"
+        label={t('signIn.changeEmail')}
+        onPress={() => signOut(runtime.backend)}
+      />
     </Welcome>
   );
 }

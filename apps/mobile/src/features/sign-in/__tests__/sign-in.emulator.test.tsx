@@ -1,6 +1,7 @@
 import { MAX_CODE_GUESSES } from '@showfinch/contracts';
 import { pendingCodeOf } from '@showfinch/functions/src/sign-in/codes';
 import { Timestamp } from 'firebase-admin/firestore';
+import { AccessibilityInfo } from 'react-native';
 import { call, refusalOf } from '../../../../../../dev/testing/api';
 import { aPhone } from '../../../../../../dev/testing/app/phone';
 import { askForCode, signUp } from '../../../../../../dev/testing/app/sign-in-steps';
@@ -8,6 +9,7 @@ import { aRecording } from '../../../../../../dev/testing/builders';
 import { codeSentTo } from '../../../../../../dev/testing/mail';
 import { localServer } from '../../../../../../dev/testing/server';
 import { aUser, uniqueEmail } from '../../../../../../dev/testing/users';
+import { waitFor } from '../../../../../../dev/testing/wait-for';
 
 const server = localServer();
 
@@ -102,6 +104,49 @@ describe('signing in', () => {
     expect(await phone.see('What’s your name?')).toBeOnTheScreen();
   });
 
+  test('a code still works after the app was ended on the way to the mail', async () => {
+    const { phone, email, code } = await aPhoneAskedForItsCode();
+    await phone.relaunch();
+    await phone.type('E-mail address', email);
+    await phone.tap('Send code');
+
+    await phone.tap('I already have a code');
+    await phone.type('Six-digit code', code);
+
+    expect(await phone.see('What’s your name?')).toBeOnTheScreen();
+  });
+
+  test('a code typed offline need not be typed again', async () => {
+    const { phone, code } = await aPhoneAskedForItsCode();
+    phone.ports.network.setOnline(false);
+    await phone.type('Six-digit code', code);
+    await phone.see(/can’t reach its server/);
+    phone.ports.network.setOnline(true);
+
+    await phone.tap('Retry');
+
+    expect(await phone.see('What’s your name?')).toBeOnTheScreen();
+  });
+
+  test('someone asked for a name can go back to use another address', async () => {
+    const { phone, code } = await aPhoneAskedForItsCode();
+    await phone.type('Six-digit code', code);
+    await phone.see('What’s your name?');
+
+    await phone.tap('Use another address');
+
+    expect(await phone.see('Send code')).toBeOnTheScreen();
+  });
+
+  test('an error is spoken to a screen reader', async () => {
+    const { phone, wrongCode } = await aPhoneAskedForItsCode();
+    const speak = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await phone.type('Six-digit code', wrongCode);
+
+    expect(await waitFor(() => speak.mock.lastCall?.[0])).toMatch(/That code is wrong/);
+  });
+
   test('offline shows the banner', async () => {
     const phone = await aPhone();
 
@@ -158,6 +203,27 @@ describe('the session', () => {
     phone.launch();
 
     expect(await phone.see('Send code')).toBeOnTheScreen();
+  });
+
+  test('a keychain that can’t be read leads to Sign-in', async () => {
+    const { phone } = await aSignedInPhone();
+    await phone.kill();
+    jest.spyOn(phone.ports.keychain, 'getItem').mockRejectedValue(new Error('The key is lost'));
+
+    phone.launch();
+
+    expect(await phone.see('Send code')).toBeOnTheScreen();
+  });
+
+  test('the Library opens on a phone whose storage is full', async () => {
+    const { phone, user } = await aSignedInPhone();
+    await phone.kill();
+    await aRecording(server, user, { title: 'Made meanwhile' });
+    jest.spyOn(phone.ports.storage, 'setItem').mockRejectedValue(new Error('The disk is full'));
+
+    phone.launch();
+
+    expect(await phone.see('Made meanwhile')).toBeOnTheScreen();
   });
 
   test('a reinstall starts signed out, though the keychain was kept', async () => {
