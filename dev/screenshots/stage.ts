@@ -7,7 +7,7 @@ import { saveAtEachSize } from './sizes';
 
 type Name = string | RegExp;
 
-const TAPPABLE = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
+const TAPPABLE = ['button', 'tab', 'radio', 'checkbox'] as const;
 
 /** A scene is one visit to the preview, on a phone of its own, that takes pictures on its way. */
 export type Scenes = Record<string, (stage: Stage) => Promise<void>>;
@@ -57,6 +57,16 @@ export class Stage {
   /** From now on the service gives no answer, which leaves screens loading. */
   async stall(service: 'firestore' | 'functions'): Promise<void> {
     await this.page.route(`${originOf(currentBackend(), service)}/**`, () => undefined);
+  }
+
+  /** Starts the app again with nothing cached and Firestore silent, so that no list has come. */
+  async relaunchUnanswered(): Promise<void> {
+    await this.stall('firestore');
+    await this.page.evaluate(() => {
+      const cached = Object.keys(localStorage).filter((key) => key.startsWith('cache/'));
+      cached.forEach((key) => localStorage.removeItem(key));
+    });
+    await this.page.reload();
   }
 
   /** From now on every callable fails as a crashed one does. */

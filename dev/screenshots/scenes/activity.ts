@@ -35,6 +35,8 @@ export const scenes: Scenes = {
     await stage.stall('firestore');
     await stage.tap('Inbox');
     await stage.shoot('inbox-loading');
+    await stage.see('Retry');
+    await stage.shoot('inbox-error');
     await stage.tap('Stats');
     await stage.shoot('stats-loading');
     await stage.goOffline();

@@ -17,6 +17,8 @@ export const scenes: Scenes = {
     await stage.stall('firestore');
     await stage.tap('General');
     await stage.shoot('library-loading');
+    await stage.see('Retry');
+    await stage.shoot('library-error');
 
     await stage.tap('New recording');
     await stage.shoot('library-add');

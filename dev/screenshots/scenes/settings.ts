@@ -22,6 +22,31 @@ export const scenes: Scenes = {
     await stage.shoot('delete-account-offline');
   },
 
+  async settingsNotLoaded(stage) {
+    await stage.signIn((await aTeam(stage.server)).owner);
+    await stage.see('General');
+    await stage.relaunchUnanswered();
+    await stage.tap('Settings');
+    await stage.shoot('settings-loading');
+    await stage.see('Retry');
+    await stage.shoot('settings-error');
+    await stage.goOffline();
+    await stage.shoot('settings-offline');
+  },
+
+  async organizationNotLoaded(stage) {
+    await stage.signIn((await aTeam(stage.server)).owner);
+    await stage.tap('Settings');
+    await stage.see('Owner');
+    await stage.stall('firestore');
+    await stage.tap('Owner');
+    await stage.shoot('organization-loading');
+    await stage.see('Retry');
+    await stage.shoot('organization-error');
+    await stage.goOffline();
+    await stage.shoot('organization-offline');
+  },
+
   async organization(stage) {
     const { server } = stage;
     const { orgId, spaceId, owner, member } = await aTeam(server);

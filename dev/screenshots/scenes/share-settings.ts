@@ -14,6 +14,12 @@ export const scenes: Scenes = {
     await stage.shoot('share-settings');
 
     await stage.type('New password', 'abcd');
+    await stage.breakFunctions();
+    await stage.tap('Save');
+    await stage.see(/Something went wrong/);
+    await stage.shoot('share-settings-error');
+
+    await stage.mend();
     await stage.tap('Save');
     await stage.see('A password is set');
     await stage.tap('Private');
@@ -22,5 +28,11 @@ export const scenes: Scenes = {
     await stage.goOffline();
     await stage.tap('Keep password');
     await stage.shoot('share-settings-offline');
+
+    await stage.mend();
+    await stage.stall('functions');
+    await stage.tap('Private');
+    await stage.tap('Keep password');
+    await stage.shoot('share-settings-saving');
   },
 };
