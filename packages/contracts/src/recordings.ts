@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { refusedAs } from './fields';
+import { lineSchema, refusedAs } from './fields';
 import type { Range } from './timeline';
 
 export const MAX_TITLE_LENGTH = 120;
@@ -69,7 +69,7 @@ export interface Recording {
 }
 
 export const recordingIdSchema = Joi.string().alphanum().length(20);
-export const titleSchema = refusedAs('invalidTitle', Joi.string().trim().max(MAX_TITLE_LENGTH));
+export const titleSchema = refusedAs('invalidTitle', lineSchema.max(MAX_TITLE_LENGTH));
 
 export function aspectOf(width: number, height: number): Aspect {
   if (width === height) return 'square';

@@ -56,10 +56,7 @@ export interface SharingApi {
   deleteRecording(request: { recordingId: string }): void;
 }
 
-export const shareSlugSchema = refusedAs(
-  'notFound',
-  Joi.string().alphanum().length(SHARE_SLUG_LENGTH),
-);
+const shareSlugSchema = refusedAs('notFound', Joi.string().alphanum().length(SHARE_SLUG_LENGTH));
 
 export const passwordSchema = refusedAs(
   'invalidPassword',

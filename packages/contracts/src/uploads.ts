@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { idSchema } from './fields';
+import { idSchema, optional } from './fields';
 import {
   ASPECTS,
   RECORDING_KINDS,
@@ -8,7 +8,7 @@ import {
   type Aspect,
   type RecordingKind,
 } from './recordings';
-import type { LibraryContext } from './teams';
+import { libraryContextSchema, type LibraryContext } from './teams';
 
 export const MAX_VIDEO_MS = 2 * 60 * 60 * 1000;
 export const MAX_FILE_BYTES = 4 * 2 ** 30;
@@ -57,13 +57,11 @@ export interface UploadsApi {
   reportUpload(request: { uploadId: string; status: 'uploading' | 'failed' }): void;
 }
 
-export const createUploadSchema = Joi.object({
+export const createUploadSchema = libraryContextSchema.keys({
   recordingId: recordingIdSchema.required(),
-  orgId: idSchema.allow(null).default(null),
-  spaceId: idSchema.allow(null).default(null),
   kind: Joi.valid(...RECORDING_KINDS).required(),
   title: titleSchema.required(),
-  aspect: Joi.valid(...ASPECTS),
+  aspect: optional(Joi.valid(...ASPECTS)),
 });
 
 const uploadRequestSchema = Joi.object({ uploadId: idSchema.required() });
@@ -97,7 +95,7 @@ export const completeUploadSchema = uploadRequestSchema.keys({
     .sort({ by: 'number' })
     .custom(numberedFromOne)
     .required(),
-  turns: Joi.array().items(turnSchema).max(MAX_TURNS).sort({ by: 'atMs' }),
+  turns: optional(Joi.array().items(turnSchema).max(MAX_TURNS).sort({ by: 'atMs' })),
 });
 
 export const reportUploadSchema = uploadRequestSchema.keys({

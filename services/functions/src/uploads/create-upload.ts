@@ -9,6 +9,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
 import type { Caller } from '../core/caller';
 import { recordings, users, type Doc } from '../core/collections';
+import { read } from '../core/read';
 import { Refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { tombstones } from '../sharing/tombstones';
@@ -24,23 +25,23 @@ export async function createUpload(
   request: NewUpload,
 ): Promise<UploadTicket> {
   const { recordingId } = request;
-  const context = await resolveContext(db, request, caller.uid);
-
   return db.runTransaction(async (transaction) => {
-    const [user, tombstone, existing] = await Promise.all([
-      transaction.get(users(db).doc(caller.uid)),
+    const [user, tombstone, existing, context] = await Promise.all([
+      read(users(db).doc(caller.uid), transaction),
       transaction.get(tombstones(db).doc(recordingId)),
       loadUpload(db, recordingId, transaction),
+      resolveContext(db, request, caller.uid, transaction),
     ]);
     // An account's deletion may have begun since the caller was looked up.
-    if (!user.exists) throw new Refusal('signedOut');
+    if (!user) throw new Refusal('signedOut');
     if (tombstone.exists) throw new Refusal('recordingDeleted');
     if (existing) {
       if (existing.recording.ownerId !== caller.uid) throw new Refusal('notOwner');
       return ticketOf(existing.recording, existing.upload.uploadId);
     }
 
-    const recording = newRecording(caller, { ...request, ...context }, settings.shareOrigin);
+    const owner = { ...caller, displayName: user.displayName };
+    const recording = newRecording(owner, { ...request, ...context }, settings.shareOrigin);
     const uploadId = newUploadId(recordingId);
     transaction.create(recordings(db).doc(recordingId), recording);
     transaction.create(uploadOf(db, recordingId), {

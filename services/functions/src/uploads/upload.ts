@@ -1,6 +1,7 @@
 import type { PartSize, Recording, Turn } from '@showfinch/contracts';
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { collectionAt, recordings, type Doc, type Ref } from '../core/collections';
+import { read } from '../core/read';
 import type { MasterPlan } from '../media/video/master-plan';
 
 const SILENT_PHONE_MS = 24 * 60 * 60 * 1000;
@@ -60,13 +61,6 @@ export async function loadUpload(
     read(uploadRef, transaction),
   ]);
   return recording && upload ? { recordingRef, recording, uploadRef, upload } : null;
-}
-
-async function read<Document>(
-  ref: Ref<Document>,
-  transaction?: Transaction,
-): Promise<Doc<Document> | undefined> {
-  return (await (transaction ? transaction.get(ref) : ref.get())).data();
 }
 
 /** When a phone that says no more from now on counts as gone. */
