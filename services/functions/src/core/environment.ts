@@ -30,7 +30,7 @@ const schema = Joi.object<Environment>({
   S3_ACCESS_KEY_ID: text.required(),
   S3_SECRET_ACCESS_KEY: text.required(),
   APPLE_APP_ID: text.default(null),
-  ANDROID_CERTIFICATE: text.uppercase().default(null),
+  ANDROID_CERTIFICATE: text.default(null),
   ANDROID_PACKAGE: text.default('app.showfinch'),
   SPEECH_MODEL: text.default(null),
 });

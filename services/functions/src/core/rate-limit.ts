@@ -16,8 +16,22 @@ interface Window {
 
 const OVERTAKEN = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 
-function windowOf(db: Firestore, limit: RateLimit, subject: string): Ref<Window> {
-  return collectionAt<Window>(db, 'rateLimits').doc(sha256(`${limit.name}:${subject}`));
+/** The document that holds what a subject has used of a limit. */
+export function windowOf<Usage = Window>(
+  db: Firestore,
+  limit: RateLimit,
+  subject: string,
+): Ref<Usage> {
+  return collectionAt<Usage>(db, 'rateLimits').doc(sha256(`${limit.name}:${subject}`));
+}
+
+export function endOfNewWindow({ windowSeconds }: RateLimit): Timestamp {
+  return Timestamp.fromMillis(Date.now() + windowSeconds * 1000);
+}
+
+export function refusalUntil(expiresAt: Timestamp): Refusal {
+  const retryAfterSeconds = Math.ceil((expiresAt.toMillis() - Date.now()) / 1000);
+  return new Refusal('tooManyRequests', { retryAfterSeconds });
 }
 
 /** Spends uses from a subject's allowance, or refuses with the time until it is renewed. */
@@ -30,15 +44,11 @@ export async function spend(
   const ref = windowOf(db, limit, subject);
   const snapshot = await ref.get();
   const stored = snapshot.data();
-  const now = Date.now();
   const { used, expiresAt } =
-    stored && stored.expiresAt.toMillis() > now
+    stored && stored.expiresAt.toMillis() > Date.now()
       ? stored
-      : { used: 0, expiresAt: Timestamp.fromMillis(now + limit.windowSeconds * 1000) };
-  if (used + uses > limit.uses) {
-    const retryAfterSeconds = Math.ceil((expiresAt.toMillis() - now) / 1000);
-    throw new Refusal('tooManyRequests', { retryAfterSeconds });
-  }
+      : { used: 0, expiresAt: endOfNewWindow(limit) };
+  if (used + uses > limit.uses) throw refusalUntil(expiresAt);
 
   // A conditional write, since transactions that meet on one document each back off for seconds.
   const spent = { used: Math.max(0, used + uses), expiresAt };

@@ -1,8 +1,7 @@
-import { FieldValue, GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
-import { collectionAt, type Doc, type Ref } from '../core/collections';
+import { FieldValue, GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import type { Doc, Ref } from '../core/collections';
 import { sha256 } from '../core/digest';
-import type { RateLimit } from '../core/rate-limit';
-import { Refusal } from '../core/refusal';
+import { endOfNewWindow, refusalUntil, windowOf, type RateLimit } from '../core/rate-limit';
 import { tolerate } from '../core/tolerate';
 import type { Visitor } from './visitor';
 
@@ -28,31 +27,33 @@ interface Allowance {
  */
 export async function withinVisitorLimit(
   db: Firestore,
-  { name, uses, windowSeconds }: RateLimit,
+  limit: RateLimit,
   recordingId: string,
   { caller, address, gateway = address }: Visitor,
   valueOf: () => Promise<string> | string,
 ): Promise<string> {
-  const tallyOf = (...who: string[]): Ref<Tally> =>
-    collectionAt<Tally>(db, 'rateLimits').doc(sha256(JSON.stringify([name, recordingId, who])));
+  const allowanceOf = (who: string, uses: number): Allowance => ({
+    ref: windowOf<Tally>(db, limit, `${recordingId} ${who}`),
+    uses,
+  });
   const allowances = [
-    { ref: tallyOf('visitor', caller?.uid ?? address), uses },
-    { ref: tallyOf('gateway', gateway), uses: uses * ALLOWANCES_PER_GATEWAY },
+    allowanceOf(`from ${caller?.uid ?? address}`, limit.uses),
+    allowanceOf(`through ${gateway}`, limit.uses * ALLOWANCES_PER_GATEWAY),
   ];
 
-  await Promise.all(allowances.map((allowance) => enterWindow(allowance, windowSeconds)));
+  await Promise.all(allowances.map((allowance) => enterWindow(allowance, limit)));
   const value = await valueOf();
   // In turn, so that a visitor past their own allowance uses none of the shared one.
   for (const allowance of allowances) await count(allowance, value);
   return value;
 }
 
-async function enterWindow({ ref, uses }: Allowance, windowSeconds: number): Promise<void> {
+async function enterWindow({ ref, uses }: Allowance, limit: RateLimit): Promise<void> {
   const snapshot = await ref.get();
   const tally = snapshot.data();
   if (tally && tally.expiresAt.toMillis() > Date.now()) return refuseIfOver(tally, uses);
 
-  const fresh = { digests: [], expiresAt: Timestamp.fromMillis(Date.now() + windowSeconds * 1000) };
+  const fresh = { digests: [], expiresAt: endOfNewWindow(limit) };
   await tolerate(
     // Another visitor opened the window first.
     [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION],
@@ -68,7 +69,5 @@ async function count({ ref, uses }: Allowance, value: string): Promise<void> {
 }
 
 function refuseIfOver({ digests, expiresAt }: Doc<Tally>, uses: number): void {
-  if (digests.length <= uses) return;
-  const retryAfterSeconds = Math.ceil((expiresAt.toMillis() - Date.now()) / 1000);
-  throw new Refusal('tooManyRequests', { retryAfterSeconds });
+  if (digests.length > uses) throw refusalUntil(expiresAt);
 }

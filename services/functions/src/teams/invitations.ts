@@ -9,7 +9,7 @@ import { daysFromNow } from '../activity/days';
 import type { Caller } from '../core/caller';
 import { invitations, memberships, organizations, users, type Doc } from '../core/collections';
 import { sha256 } from '../core/digest';
-import { spend, type RateLimit } from '../core/rate-limit';
+import { refund, spend, type RateLimit } from '../core/rate-limit';
 import { Refusal } from '../core/refusal';
 import type { Server } from '../core/server';
 import { newMembership } from './found-organization';
@@ -54,7 +54,7 @@ export async function inviteMembers(
     } catch (error) {
       if (!(error instanceof Refusal && error.details.code === 'invalidEmail')) {
         const unsent = invitees.length - tried;
-        await spend(db, INVITATIONS, caller.uid, -unsent);
+        await refund(db, INVITATIONS, caller.uid, unsent);
         throw error;
       }
       undeliverable.push(email);

@@ -4,7 +4,7 @@ import { daysFromNow } from '../days';
 import { ANONYMOUS_VIEWERS, recordView } from '../views';
 import { aSharedRecording, fieldOf, server } from './scene';
 
-test('fifty viewers at once give a count of exactly 50', async () => {
+test('fifty viewers at once, at one address, give a count of exactly 50', async () => {
   const { id, shareSlug, owner } = await aSharedRecording();
   const viewerIds = Array.from({ length: 50 }, (_, index) => `viewer-${index}`);
 
