@@ -33,8 +33,8 @@ export const scenes: Scenes = {
     await stage.see('Someone reacted with ❤️');
     await stage.tap('Pause');
     await stage.shoot('player-portrait');
-    await stage.tap('Share or save');
-    await stage.shoot('player-share');
+    await stage.tap('Details');
+    await stage.shoot('player-details');
   },
 
   async hardText(stage) {

@@ -83,12 +83,7 @@ function SkipButton({ playback, direction }: { playback: Playback; direction: 1 
       style={tw`items-center justify-center`}
     >
       <Arrow size={36} strokeWidth={1.2} color={colors.white} />
-      <Text
-        variant="small"
-        color="white"
-        allowFontScaling={false}
-        style={tw`absolute tracking-tighter`}
-      >
+      <Text variant="small" color="white" allowFontScaling={false} style={tw`absolute`}>
         {SKIP_SECONDS}
       </Text>
     </Touchable>

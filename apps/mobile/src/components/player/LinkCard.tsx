@@ -5,9 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCopy } from '../../hooks/use-copy';
-import { useRuntime } from '../../hooks/use-runtime';
-import { useToast } from '../../hooks/use-toast';
-import { errorMessage } from '../../i18n/error-message';
+import { useShareLink } from '../../hooks/use-share-link';
 import { tw } from '../../theme/tw';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -23,9 +21,8 @@ interface LinkCardProps {
 
 export function LinkCard({ url, title, children }: LinkCardProps): ReactNode {
   const { t } = useTranslation();
-  const { shareSheet } = useRuntime().ports;
   const copy = useCopy();
-  const toast = useToast();
+  const shareLink = useShareLink();
   return (
     <Card>
       <View style={tw`flex-row items-center gap-2`}>
@@ -53,11 +50,7 @@ export function LinkCard({ url, title, children }: LinkCardProps): ReactNode {
             look="secondary"
             icon={Share}
             label={t('player.link.share')}
-            onPress={() =>
-              shareSheet
-                .shareLink({ url, title })
-                .catch((error: unknown) => toast(errorMessage(error)))
-            }
+            onPress={() => shareLink({ url, title })}
             style={tw`grow px-3`}
           />
         </View>

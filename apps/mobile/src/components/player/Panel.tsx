@@ -1,19 +1,17 @@
 import type { OpenedRecording } from '@showfinch/contracts';
-import Link from 'lucide-react-native/icons/link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useIsKeyboardShown } from '../../hooks/use-is-keyboard-shown';
 import { useIsOnline } from '../../hooks/use-is-online';
 import type { Playback } from '../../stores/playback-store';
 import { tw } from '../../theme/tw';
 import { Banner, OfflineBanner } from '../Banner';
-import { RowGroup } from '../Card';
 import { CommentsPanel } from '../comments/CommentsPanel';
 import type { Discussion } from '../comments/use-discussion';
 import { InsightPanel } from '../insights/InsightPanel';
-import { Row } from '../Row';
+import { useContentStyle } from '../Screen';
 import { PanelTabs, type PanelTab } from './PanelTabs';
 
 const INSIGHT_TABS = ['summary', 'chapters', 'transcript'] as const;
@@ -24,17 +22,18 @@ export interface PanelProps {
   discussion: Discussion;
   firstTab: PanelTab;
   onDraftChange(hasDraft: boolean): void;
-  /** Gives the owner's own tab. */
-  renderDetails?(showComments: () => void): ReactNode;
+  /** Gives the cards of the Details tab. */
+  renderDetails(showComments: () => void): ReactNode;
 }
 
 export function Panel({ firstTab, renderDetails, ...props }: PanelProps): ReactNode {
   const { opened, playback } = props;
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(firstTab);
+  const contentStyle = useContentStyle();
   const isKeyboardShown = useIsKeyboardShown();
-  const tabs: PanelTab[] = renderDetails ? ['details', ...tabsOf(opened)] : tabsOf(opened);
-  const active = tabs.includes(chosen) ? chosen : tabs[0];
+  const tabs: PanelTab[] = ['details', ...tabsOf(opened)];
+  const active = tabs.includes(chosen) ? chosen : 'details';
   const insightTab = INSIGHT_TABS.find((tab) => tab === active);
   const lacksTranscript = opened?.status === 'ready' && opened.insightsState === 'failed';
   const note = lacksTranscript ? t('player.transcriptUnavailable') : undefined;
@@ -47,7 +46,9 @@ export function Panel({ firstTab, renderDetails, ...props }: PanelProps): ReactN
       {!isKeyboardShown && <Notices opened={opened} />}
       {/* These two stay mounted, so that a download or a draft outlasts a look at another tab. */}
       <View style={active === 'details' ? tw`flex-1` : tw`hidden`}>
-        {renderDetails?.(() => setChosen('comments'))}
+        <ScrollView contentContainerStyle={[contentStyle, tw`gap-3 pt-4`]}>
+          {renderDetails(() => setChosen('comments'))}
+        </ScrollView>
       </View>
       <View style={active === 'comments' ? tw`flex-1` : tw`hidden`}>
         {opened && tabs.includes('comments') && <CommentsPanel {...props} opened={opened} />}
@@ -63,7 +64,6 @@ export function Panel({ firstTab, renderDetails, ...props }: PanelProps): ReactN
           />
         </View>
       )}
-      {!active && <GuestNote />}
     </>
   );
 }
@@ -89,16 +89,5 @@ function Notices({ opened }: Pick<PanelProps, 'opened'>): ReactNode {
         </View>
       )}
     </>
-  );
-}
-
-function GuestNote(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <View style={tw`p-5`}>
-      <RowGroup>
-        <Row icon={Link} title={t('player.guestTitle')} subtitle={t('player.guestText')} />
-      </RowGroup>
-    </View>
   );
 }

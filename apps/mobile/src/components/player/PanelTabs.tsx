@@ -9,7 +9,7 @@ export type PanelTab = 'details' | 'comments' | 'summary' | 'chapters' | 'transc
 
 interface PanelTabsProps {
   tabs: PanelTab[];
-  active: PanelTab | undefined;
+  active: PanelTab;
   /** Stands in place of tabs that are hidden. */
   note?: string;
   onChange(tab: PanelTab): void;
@@ -18,7 +18,6 @@ interface PanelTabsProps {
 /** Up to five tabs, more than `Segments` fits on a phone. They scroll where they don't fit. */
 export function PanelTabs({ tabs, active, note, onChange }: PanelTabsProps): ReactNode {
   const { t } = useTranslation();
-  if (tabs.length === 0 && !note) return null;
   return (
     <View style={tw`border-b border-line`}>
       <ScrollView

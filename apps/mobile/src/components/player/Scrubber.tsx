@@ -2,7 +2,7 @@ import { formatClock, formatDuration } from '@showfinch/contracts';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { Playback } from '../../stores/playback-store';
 import { tw } from '../../theme/tw';
@@ -34,8 +34,8 @@ export function Scrubber({ playback, children }: ScrubberProps): ReactNode {
       .minDistance(0)
       .onBegin(({ x }) => setDraggedMs(timeAt(x)))
       .onUpdate(({ x }) => setDraggedMs(timeAt(x)))
-      .onFinalize(({ x }) => {
-        playback.seek(timeAt(x));
+      .onFinalize(({ x, state }) => {
+        if (state !== State.CANCELLED) playback.seek(timeAt(x));
         setDraggedMs(null);
       });
   }, [playback, width, durationMs]);

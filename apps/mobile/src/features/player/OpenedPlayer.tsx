@@ -1,17 +1,16 @@
 import type { OpenedRecording } from '@showfinch/contracts';
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
-import { LinkCard } from '../../components/player/LinkCard';
-import { PassOnRows } from '../../components/player/PassOnRows';
 import { Watch } from '../../components/player/Watch';
-import { Sheet } from '../../components/Sheet';
 import { useAction } from '../../hooks/use-action';
 import type { Opening } from '../../hooks/use-opened-recording';
 import { usePlayback, useStartMoment } from '../../hooks/use-playback';
+import { useShareLink } from '../../hooks/use-share-link';
 import { countView } from '../../services/views-service';
+import { ViewerDetails } from './ViewerDetails';
 
 interface OpenedPlayerProps {
   opening: Opening & { opened: OpenedRecording };
@@ -22,7 +21,7 @@ interface OpenedPlayerProps {
 export function OpenedPlayer({ opening, params, password }: OpenedPlayerProps): ReactNode {
   const { opened } = opening;
   const { t } = useTranslation();
-  const [isSharing, setIsSharing] = useState(false);
+  const shareLink = useShareLink();
   const playback = usePlayback(opening, { autoplay: true });
   useStartMoment(playback, params);
 
@@ -35,27 +34,20 @@ export function OpenedPlayer({ opening, params, password }: OpenedPlayerProps): 
   }, [hasStarted, count]);
 
   return (
-    <>
-      <Watch
-        facts={opened}
-        opening={opening}
-        playback={playback}
-        firstTab="comments"
-        action={
-          <IconButton
-            icon={Share}
-            color="white"
-            label={t('player.link.options')}
-            onPress={() => setIsSharing(true)}
-          />
-        }
-      />
-      {isSharing && (
-        <Sheet title={opened.title} onClose={() => setIsSharing(false)}>
-          <LinkCard url={opened.shareUrl} title={opened.title} />
-          <PassOnRows opening={opening} playback={playback} />
-        </Sheet>
-      )}
-    </>
+    <Watch
+      facts={opened}
+      opening={opening}
+      playback={playback}
+      action={
+        <IconButton
+          icon={Share}
+          color="white"
+          label={t('player.link.shareLink')}
+          onPress={() => shareLink({ url: opened.shareUrl, title: opened.title })}
+        />
+      }
+      firstTab={opened.role === 'guest' ? 'summary' : 'comments'}
+      renderDetails={() => <ViewerDetails opening={opening} playback={playback} />}
+    />
   );
 }

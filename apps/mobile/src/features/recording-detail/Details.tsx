@@ -2,15 +2,12 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { LinkCard } from '../../components/player/LinkCard';
 import { PassOnRows } from '../../components/player/PassOnRows';
-import { useContentStyle } from '../../components/Screen';
 import { StopNotice } from '../../components/StopNotice';
 import type { Opening } from '../../hooks/use-opened-recording';
 import type { Playback } from '../../stores/playback-store';
-import { tw } from '../../theme/tw';
 import { DeleteRow } from './DeleteRow';
 import { ManageRows } from './ManageRows';
 import type { OwnRecording } from './own-recording';
@@ -28,7 +25,7 @@ export function Details({ own, opening, playback, onShowComments }: DetailsProps
   const playingVersion = opening.opened?.playbackUrl ? opening.opened.version : undefined;
   const { t } = useTranslation();
   return (
-    <ScrollView contentContainerStyle={[useContentStyle(), tw`gap-3 pt-4`]}>
+    <>
       <StopNotice recordingId={own.id} />
       {recording?.editState === 'queued' && (
         <Banner icon={Scissors} tone="blue" text={t('detail.editRunning')} />
@@ -48,6 +45,6 @@ export function Details({ own, opening, playback, onShowComments }: DetailsProps
       )}
       <PassOnRows opening={opening} playback={playback} />
       <DeleteRow own={own} />
-    </ScrollView>
+    </>
   );
 }

@@ -108,7 +108,7 @@ test('a link to the playhead can be copied', async () => {
   const phone = await watchFrom42();
   await phone.ports.video.playTo(47_900);
 
-  await phone.tap('Share or save');
+  await phone.tap('Details');
   await phone.tap('Copy link at 0:47');
 
   expect(phone.ports.clipboard.text).toBe(`${video.recording.shareUrl}?t=47`);
@@ -117,7 +117,7 @@ test('a link to the playhead can be copied', async () => {
 test('the video file goes to the share sheet under its title', async () => {
   const phone = await watchFrom42();
 
-  await phone.tap('Share or save');
+  await phone.tap('Details');
   await phone.tap('Save or send the video');
 
   const offered = await waitFor(() => phone.ports.shareSheet.offered[0]);

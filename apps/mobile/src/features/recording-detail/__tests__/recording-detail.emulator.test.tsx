@@ -127,7 +127,7 @@ test('a teammate’s recording opens in the Player instead', async () => {
 
   const phone = await aPhoneAt(detailLink(recording.id), member);
 
-  expect(await phone.see('Share or save')).toBeOnTheScreen();
+  expect(await phone.see('Share the link')).toBeOnTheScreen();
 });
 
 test('a recording that no longer exists says so', async () => {
