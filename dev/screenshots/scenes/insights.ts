@@ -32,6 +32,21 @@ export const scenes: Scenes = {
     await stage.shoot('insights-transcript');
   },
 
+  async longTranscript(stage) {
+    const { member, recording } = await aTeamVideo();
+    const lines = Array.from({ length: 1800 }, (_, line) => ({
+      startMs: line * 30,
+      endMs: (line + 1) * 30,
+      text: `This is line ${line}.`,
+    }));
+    await giveInsights(recording.id, { transcript: lines });
+    await stage.signIn(member);
+    await stage.openLink(`${recording.shareUrl}?t=44`);
+    await stage.tap('Pause');
+    await stage.tap('Transcript');
+    await stage.shoot('insights-long-transcript');
+  },
+
   async nothingSaid(stage) {
     const { member, recording } = await aTeamVideo({ insightsState: 'ready' });
     await stage.signIn(member);

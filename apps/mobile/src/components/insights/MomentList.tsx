@@ -1,8 +1,10 @@
 import { formatClock } from '@showfinch/contracts';
 import { memo, useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { tw } from '../../theme/tw';
 import type { TextVariant } from '../../theme/typography';
+import { Button } from '../Button';
 import { useContentStyle } from '../Screen';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -23,8 +25,9 @@ interface MomentListProps {
 
 /** Lines or chapters, with the one that is playing marked. Tapping one seeks to it. */
 export function MomentList({ moments, variant, playhead, onSeek }: MomentListProps): ReactNode {
+  const { t } = useTranslation();
   const current = useCurrentIndex(playhead, moments);
-  const { listProps, resume } = useFollowedRow<Moment>(current);
+  const { first, listProps, resume, showFromStart } = useFollowedRow<Moment>(current);
   const seek = useCallback(
     (ms: number) => {
       resume();
@@ -35,12 +38,23 @@ export function MomentList({ moments, variant, playhead, onSeek }: MomentListPro
 
   return (
     <FlatList
+      key={first}
       {...listProps}
-      data={moments}
+      data={moments.slice(first)}
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item, index }) => (
-        <MomentRow {...item} variant={variant} isCurrent={index === current} onSeek={seek} />
+        <MomentRow
+          {...item}
+          variant={variant}
+          isCurrent={first + index === current}
+          onSeek={seek}
+        />
       )}
+      ListHeaderComponent={
+        first > 0 ? (
+          <Button look="plain" label={t('insights.fromStart')} onPress={showFromStart} />
+        ) : null
+      }
       contentContainerStyle={useContentStyle()}
     />
   );

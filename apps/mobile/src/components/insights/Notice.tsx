@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView } from 'react-native';
-import { colors } from '../../theme/colors';
+import { ScrollView } from 'react-native';
 import { tw } from '../../theme/tw';
 import { RowGroup } from '../Card';
 import { Row } from '../Row';
 import { useContentStyle } from '../Screen';
+import { Spinner } from '../Spinner';
 
 interface NoticeProps {
   title: string;
@@ -16,7 +16,7 @@ interface NoticeProps {
 
 /** Says why a panel is empty. It is one row high, because the video leaves little room. */
 export function Notice({ title, text, icon }: NoticeProps): ReactNode {
-  const spinner = <ActivityIndicator color={colors.purple} style={tw`size-9`} />;
+  const spinner = <Spinner color="purple" style={tw`size-9`} />;
   return (
     <ScrollView contentContainerStyle={useContentStyle()}>
       <RowGroup>
