@@ -1,5 +1,5 @@
 import type { Clock } from '@showfinch/mobile/src/ports/clock';
-import type { PlaybackPorts } from '@showfinch/mobile/src/ports/playback-ports';
+import type { Ports } from '@showfinch/mobile/src/ports/ports';
 import { createActivityStandIns, type ActivityStandIns } from '../stand-ins/activity';
 import { createCaptureStandIns, type CaptureStandIns } from '../stand-ins/capture';
 import type { Footage } from '../stand-ins/capture/footage';
@@ -13,7 +13,7 @@ export type BrowserStandIns = CoreStandIns &
   CaptureStandIns &
   ActivityStandIns &
   Omit<PlaybackStandIns, 'video'> &
-  Pick<PlaybackPorts, 'video'>;
+  Pick<Ports, 'video'>;
 
 const clock: Clock = {
   now: Date.now,

@@ -1,4 +1,3 @@
-import type { ActivityPorts } from '@showfinch/mobile/src/ports/activity-ports';
 import type { InboxNotification, Notifications } from '@showfinch/mobile/src/ports/notifications';
 import type { Unsubscribe } from '@showfinch/mobile/src/ports/unsubscribe';
 import { FakePush } from '../FakePush';
@@ -33,7 +32,7 @@ class FakeNotifications implements Notifications {
   }
 }
 
-export interface ActivityStandIns extends ActivityPorts {
+export interface ActivityStandIns {
   notifications: FakeNotifications;
   push: FakePush;
 }

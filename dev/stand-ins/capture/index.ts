@@ -9,7 +9,7 @@ export interface CaptureStandIns<Time extends Clock = Clock> extends CaptureDevi
   camera: FakeCamera & Camera;
 }
 
-/** `CapturePorts` and `NativePorts`, and a `deviceInfo` that reports this disk's free space. */
+/** The ports that record, and a `deviceInfo` that reports this disk's free space. */
 export function createCaptureStandIns<Time extends Clock>(
   core: CoreStandIns,
   setting: CaptureSetting<Time>,

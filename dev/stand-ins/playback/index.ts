@@ -1,10 +1,9 @@
-import type { PlaybackPorts } from '@showfinch/mobile/src/ports/playback-ports';
 import type { VideoViewProps } from '@showfinch/mobile/src/ports/video';
 import { createCastStandIn, type CastStandIn } from './cast';
 import { createShareSheetStandIn, type ShareSheetStandIn } from './share-sheet';
 import { createSimulatedOutput, type SimulatedOutput } from './simulated-output';
 
-export interface PlaybackStandIns extends PlaybackPorts {
+export interface PlaybackStandIns {
   video: SimulatedOutput<VideoViewProps>;
   cast: CastStandIn;
   shareSheet: ShareSheetStandIn;

@@ -15,14 +15,14 @@ export async function showUploadProgress(progress: TransferProgress | null): Pro
   const percent = totalBytes === 0 ? 0 : Math.floor((100 * sentBytes) / totalBytes);
   const channelId = await notifee.createChannel({
     id: CHANNEL_ID,
-    name: i18n.t('transfer.channel'),
+    name: i18n.t('uploads.channel'),
     importance: AndroidImportance.LOW,
     badge: false,
   });
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
-    title: i18n.t('transfer.title', { count: uploadCount }),
-    body: i18n.t('transfer.percent', { percent }),
+    title: i18n.t('uploads.title', { count: uploadCount }),
+    body: i18n.t('uploads.percent', { percent }),
     android: {
       channelId,
       smallIcon: 'ic_notification',

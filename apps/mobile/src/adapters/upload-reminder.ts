@@ -18,7 +18,7 @@ export function createUploadReminder(): (isNeeded: boolean) => Promise<void> {
     wasNeeded = isNeeded;
     if (!isNeeded) return notifee.cancelNotification(REMINDER_ID);
     await notifee.createTriggerNotification(
-      { id: REMINDER_ID, title: i18n.t('transfer.paused'), body: i18n.t('transfer.openToFinish') },
+      { id: REMINDER_ID, title: i18n.t('uploads.paused'), body: i18n.t('uploads.openToFinish') },
       { type: TriggerType.TIMESTAMP, timestamp: Date.now() + SUSPENDED_AFTER_MS },
     );
   };

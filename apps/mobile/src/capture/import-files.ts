@@ -5,9 +5,9 @@ import {
   MAX_VIDEO_MS,
   type LibraryContext,
 } from '@showfinch/contracts';
-import type { CapturePorts } from '../ports/capture-ports';
 import type { Files } from '../ports/files';
 import type { PickedFile } from '../ports/pickers';
+import type { Ports } from '../ports/ports';
 import type { NewTake } from '../uploads/take';
 import type { UploadQueue } from '../uploads/upload-queue';
 import { newRecordingId, titleFromDate, titleFromFileName } from './new-take';
@@ -21,7 +21,7 @@ export interface RefusedFile {
 
 /** Queues each picked file that is within the limits. Only the server can judge what is inside. */
 export async function importFiles(
-  { files, clock }: Pick<CapturePorts, 'files' | 'clock'>,
+  { files, clock }: Pick<Ports, 'files' | 'clock'>,
   queue: UploadQueue,
   picked: PickedFile[],
   context: LibraryContext,

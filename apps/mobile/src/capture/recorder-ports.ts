@@ -1,12 +1,7 @@
 import type { Camera } from '../ports/camera';
-import type { Clock } from '../ports/clock';
-import type { DeviceInfo } from '../ports/device-info';
-import type { Files } from '../ports/files';
-import type { NativePorts } from '../ports/native-ports';
+import type { Ports } from '../ports/ports';
 
-export interface RecorderPorts extends Omit<NativePorts, 'backgroundTransfer'> {
-  camera: Pick<Camera, 'record'>;
-  clock: Clock;
-  deviceInfo: DeviceInfo;
-  files: Files;
-}
+export type RecorderPorts = { camera: Pick<Camera, 'record'> } & Pick<
+  Ports,
+  'clock' | 'deviceInfo' | 'files' | 'liveIndicator' | 'screenAwake' | 'screenRecorder'
+>;

@@ -8,7 +8,6 @@ import imports from './locales/en/imports.json';
 import inbox from './locales/en/inbox.json';
 import insights from './locales/en/insights.json';
 import library from './locales/en/library.json';
-import notifications from './locales/en/notifications.json';
 import player from './locales/en/player.json';
 import recorder from './locales/en/recorder.json';
 import search from './locales/en/search.json';
@@ -17,7 +16,7 @@ import sharing from './locales/en/sharing.json';
 import signIn from './locales/en/signIn.json';
 import stats from './locales/en/stats.json';
 import team from './locales/en/team.json';
-import transfer from './locales/en/transfer.json';
+import uploads from './locales/en/uploads.json';
 
 export const english = {
   comments,
@@ -30,7 +29,6 @@ export const english = {
   inbox,
   insights,
   library,
-  notifications,
   player,
   recorder,
   search,
@@ -39,5 +37,5 @@ export const english = {
   signIn,
   stats,
   team,
-  transfer,
+  uploads,
 };

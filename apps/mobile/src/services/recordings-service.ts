@@ -3,6 +3,7 @@ import {
   type LibraryContext,
   type OpenedRecording,
   type Recording,
+  type SharingChange,
 } from '@showfinch/contracts';
 import {
   collection,
@@ -55,6 +56,14 @@ export function updateRecording(
   const fields = { ...change, updatedAt: serverTimestamp() };
   const reference = doc(backend.db, 'recordings', recordingId);
   return write(backend, (changes) => changes.update(reference, fields));
+}
+
+export function setSharing(
+  backend: Backend,
+  recordingId: string,
+  change: SharingChange,
+): Promise<void> {
+  return call(backend, 'setSharing', { recordingId, ...change });
 }
 
 export async function deleteRecording(backend: Backend, recordingId: string): Promise<void> {

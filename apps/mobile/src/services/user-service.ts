@@ -1,6 +1,7 @@
 import type { User } from '@showfinch/contracts';
 import { doc, getDoc } from 'firebase/firestore';
 import type { Backend } from './backend';
+import { call } from './call';
 import { rethrow } from './firebase-errors';
 import { fromSnapshot, liveDocument, type Live } from './live';
 import { write } from './write';
@@ -16,4 +17,8 @@ export function liveUser({ db }: Backend, uid: string): Live<User | null> {
 export function renameUser(backend: Backend, uid: string, displayName: string): Promise<void> {
   const reference = doc(backend.db, 'users', uid);
   return write(backend, (changes) => changes.update(reference, { displayName }));
+}
+
+export function deleteAccount(backend: Backend): Promise<void> {
+  return call(backend, 'deleteAccount', null);
 }

@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/use-action';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-session';
-import { deleteAccount } from '../../services/account-service';
+import { deleteAccount } from '../../services/user-service';
 import { signOut } from '../../services/session-service';
 
 const CONFIRMATION = 'DELETE';
