@@ -13,7 +13,7 @@ interface TextDialogProps extends Omit<DialogProps, 'children'> {
   schema: Schema;
   /** With a value the button reads Save; without one, Create. */
   initialValue?: string;
-  /** Gets the trimmed text. The dialog closes once it is saved, and keeps it otherwise. */
+  /** Gets the text as the schema tidies it. The dialog stays until it is saved. */
   onSave(backend: Backend, text: string): Promise<unknown>;
 }
 
@@ -24,7 +24,7 @@ export function TextDialog(props: TextDialogProps): ReactNode {
   const { control, handleSubmit } = useForm({ defaultValues: { text: initialValue ?? '' } });
   const save = useAction(onSave, { onSuccess: () => dialog.onClose() });
   const submit = handleSubmit(({ text }) => {
-    if (!save.isPending) save.mutate(text.trim());
+    if (!save.isPending) save.mutate(schema.validate(text).value);
   });
   return (
     <Dialog {...dialog}>

@@ -18,7 +18,7 @@ export function NameScreen(): ReactNode {
   const { id: uid } = useUser();
   const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
   const save = useAction((backend, name: string) => renameUser(backend, uid, name));
-  const submit = handleSubmit(({ name }) => save.mutate(name.trim()));
+  const submit = handleSubmit(({ name }) => save.mutate(nameSchema.validate(name).value));
   return (
     <Welcome title={t('signIn.nameTitle')} text={t('signIn.nameText')}>
       <Field
