@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWindowShape } from '../hooks/use-window-shape';
 import type { Tone } from '../theme/colors';
 import { tw } from '../theme/tw';
 import { Card } from './Card';
@@ -17,13 +18,19 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, text, children }: EmptyStateProps): ReactNode {
+  const { isShort } = useWindowShape();
   return (
-    <Card style={tw`w-full max-w-page items-center self-center px-5 py-7`}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <Card
+      style={[
+        tw`w-full max-w-page items-center self-center px-5`,
+        isShort ? tw`gap-1.5 py-3` : tw`py-7`,
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} size={isShort ? 44 : 72} />
       <Text role="heading" variant="header" style={tw`text-center`}>
         {title}
       </Text>
-      <Text color="secondary" style={tw`max-w-80 text-center`}>
+      <Text color="secondary" style={[tw`text-center`, !isShort && tw`max-w-80`]}>
         {text}
       </Text>
       {children && <View style={tw`mt-1 w-full max-w-72 gap-2`}>{children}</View>}

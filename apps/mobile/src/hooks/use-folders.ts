@@ -1,4 +1,5 @@
 import type { Folder, LibraryContext } from '@showfinch/contracts';
+import { useMemo } from 'react';
 import { liveFolders } from '../services/folders-service';
 import { useLive, type LiveResult } from './use-live';
 import { useUser } from './use-session';
@@ -11,6 +12,9 @@ export function useFolders(context: LibraryContext): LiveResult<Folder[]> {
     live: (backend) => liveFolders(backend, uid, context),
     keepOffline: true,
   });
-  const data = folders.data && [...folders.data].sort((a, b) => a.name.localeCompare(b.name));
+  const data = useMemo(
+    () => folders.data && [...folders.data].sort((a, b) => a.name.localeCompare(b.name)),
+    [folders.data],
+  );
   return { ...folders, data };
 }

@@ -3,17 +3,16 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { BackHeader } from '../../components/Header';
 import { Row } from '../../components/Row';
 import { ScrollScreen } from '../../components/Screen';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useLibraryContext } from '../../hooks/use-session';
 import { useSpaceName } from '../../hooks/use-teams';
 import { LIMITS } from '../../i18n/error-message';
-import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import { useImport } from './use-import';
 
@@ -32,7 +31,6 @@ export function ImportScreen(): ReactNode {
     isError,
     data: refused = [],
   } = useImport();
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.blue} />;
 
   return (
     <ScrollScreen
@@ -47,7 +45,7 @@ export function ImportScreen(): ReactNode {
             title={t(`imports.${source}.title`)}
             subtitle={t(`imports.${source}.text`)}
             disabled={isPending}
-            trailing={isPending && chosen === source ? spinner : undefined}
+            trailing={isPending && chosen === source ? <Spinner /> : undefined}
             onPress={() => pickFrom(source)}
           />
         ))}

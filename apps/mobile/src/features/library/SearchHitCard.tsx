@@ -6,14 +6,15 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
+import { useAge } from '../../hooks/use-age';
 import { useShowRecording } from '../../hooks/use-show-recording';
-import { formatAge } from '../../i18n/format';
 import { tw } from '../../theme/tw';
 
 /** A recording that was found. If it was found by speech, it shows the line and opens there. */
 export function SearchHitCard({ recording, line }: SearchHit): ReactNode {
   const { t } = useTranslation();
   const showRecording = useShowRecording();
+  const age = useAge(recording.createdAt);
   return (
     <Touchable onPress={() => showRecording(recording, line?.startMs)}>
       <Card style={tw`gap-2 p-2`}>
@@ -24,7 +25,7 @@ export function SearchHitCard({ recording, line }: SearchHit): ReactNode {
               {recording.title}
             </Text>
             <Text variant="caption" color="secondary" numberOfLines={1}>
-              {formatAge(recording.createdAt)} · {recording.ownerName}
+              {age} · {recording.ownerName}
             </Text>
           </View>
         </View>

@@ -2,10 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
+import { Spinner } from '../../components/Spinner';
 import { useRuntime } from '../../hooks/use-runtime';
-import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import { StageMessage } from './StageMessage';
 import type { Setup } from './use-setup';
@@ -28,13 +27,7 @@ export function CameraStage({ setup, isLive }: { setup: Setup; isLive: boolean }
         withMicrophone={setup.withMicrophone}
         onStatus={setup.setCameraStatus}
       />
-      {cameraStatus === 'opening' && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.white}
-          style={tw`flex-1`}
-        />
-      )}
+      {cameraStatus === 'opening' && <Spinner color="white" style={tw`flex-1`} />}
       {cameraStatus === 'unavailable' && (
         <StageMessage
           icon={CameraOff}
