@@ -38,7 +38,8 @@ function contentPolicy({ mediaUrl }: Page): string {
 }
 
 function openInApp(link: ShareLink): Markup {
-  return html`<a class="button" href="showfinch:/${pathOf(link)}">Open in Showfinch</a>`;
+  const url = pathOf(link).replace('/', 'showfinch://');
+  return html`<a class="button" href="${url}">Open in Showfinch</a>`;
 }
 
 function documentOf({ title, head, link, content }: Page): Markup {

@@ -15,7 +15,7 @@ const placeSchema = Joi.object({
   atMs: time,
 });
 
-/** The time at which the version that has `keptRanges` shows the picture of a page's place. */
+/** Where the picture that a page has on screen is in the current version, given its `keptRanges`. */
 export function sameMoment(place: unknown, keptRanges: Range[] | null): number {
   const earlier = validated<Place>(placeSchema, place);
   return toVersionTime(keptRanges, toMasterTime(earlier.keptRanges, earlier.atMs));

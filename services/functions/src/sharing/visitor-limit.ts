@@ -5,7 +5,7 @@ import { endOfNewWindow, refusalUntil, windowOf, type RateLimit } from '../core/
 import { tolerate } from '../core/tolerate';
 import type { Visitor } from './visitor';
 
-/** All who come through one gateway share this many allowances, in case they are one person. */
+/** One person can pose as many visitors, so all who come through one gateway share this many. */
 export const ALLOWANCES_PER_GATEWAY = 10;
 const DIGEST_LENGTH = 16;
 
