@@ -39,7 +39,7 @@ export const TALKS: Talk[] = [
         caption: 'From seven screens to three',
         bars: { Before: 0.45, 'First try': 0.66, Now: 1 },
         said: [
-          'Here is the new welcome flow for people who open the app for the first time.',
+          'Here is the new flow for people who open the app for the first time.',
           'The old flow had seven screens, and half of the people left before the end.',
           'The new flow has three screens, and it asks only for a name and a team.',
           'Please try it on your own phone and tell me where you get stuck.',
