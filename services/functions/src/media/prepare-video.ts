@@ -4,6 +4,7 @@ import { RejectedInput } from './ffmpeg';
 import type { Step } from './job-step';
 import { replacePlayback, storePlayback } from './playback';
 import { UnusableFile } from './unusable-file';
+import { isWorthADraft, writeDraft } from './video/draft';
 import { planMaster } from './video/master-plan';
 import { probeVideo, type Video } from './video/probe';
 import { playsEverywhere, writeQuickCopy } from './video/quick-copy';
@@ -16,7 +17,7 @@ const TAKE_OVERRUN_MS = 60_000;
 export async function prepareVideo(step: Step, video: Video): Promise<void> {
   const { server, task, workspace } = step;
   requireUsable(step, video);
-  const quickCopy = playsEverywhere(video) ? await publishQuickCopy(step, video) : null;
+  const quickCopy = await playSoon(step, video);
 
   // Unlike a take's own fragments, the quick copy has one index, so a chunk is one seek away.
   const source = quickCopy ? await probeVideo(quickCopy) : video;
@@ -39,12 +40,28 @@ function requireUsable({ recording, job }: Step, video: Video): void {
   if (video.isCutShort && isImport && !job.partial) throw new UnusableFile('damagedFile');
 }
 
-/** Gives the copy's path, or null if the video has to be encoded after all. */
-async function publishQuickCopy(step: Step, video: Video): Promise<string | null> {
-  const { server, task, recording, job, workspace } = step;
+/** Publishes a quick copy, whose path it gives, or else a draft where that saves time. */
+async function playSoon(step: Step, video: Video): Promise<string | null> {
+  if (playsEverywhere(video)) {
+    const isImport = !isTake(step.recording.kind);
+    return publish(step, video, (file) => writeQuickCopy(video, file, { isImport }));
+  }
+  if (isWorthADraft(video)) {
+    await publish(step, video, (file) => writeDraft(video, step.job.turns, file));
+  }
+  return null;
+}
+
+/** Gives the path of the file that now plays, or null if ffmpeg could not write it. */
+async function publish(
+  step: Step,
+  video: Video,
+  write: (file: string) => Promise<void>,
+): Promise<string | null> {
+  const { server, task, job, workspace } = step;
   const file = workspace.newPath('mp4');
   try {
-    await writeQuickCopy(video, file, { isImport: !isTake(recording.kind) });
+    await write(file);
     const playback = await storePlayback(workspace, file, video.frameCount);
     const change = { ...playback, ...kindAndAspect(step, video), partial: job.partial };
     await whileRunning(server.db, task, (transaction, running) => {

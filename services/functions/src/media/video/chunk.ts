@@ -34,6 +34,7 @@ export async function writeChunk(
   source: string,
   { plan, chunk, turns }: { plan: MasterPlan; chunk: Chunk; turns: readonly Turn[] },
   output: string,
+  encoding = MASTER_PICTURE,
 ): Promise<void> {
   const { seekSeconds } = chunk;
   await ffmpeg([
@@ -44,7 +45,7 @@ export async function writeChunk(
     ['-an', '-sn', '-dn', '-map_chapters', -1, '-frames:v', chunk.end - chunk.start],
     // When the picture changes size the filters start over, and this drops what they repeat.
     ['-fps_mode', 'vfr'],
-    [MASTER_PICTURE, output],
+    [encoding, output],
   ]);
 }
 

@@ -17,6 +17,8 @@ export const MASTER_PICTURE: Arguments = [
   TIMESCALE,
 ];
 
+export const DRAFT_PICTURE: Arguments = [MASTER_PICTURE, '-preset', 'ultrafast', '-crf', 26];
+
 /** The index comes first, so that it plays while it loads, and no location or other tag is kept. */
 export const SERVED_MP4: Arguments = [
   ['-map_metadata', -1, '-map_chapters', -1],

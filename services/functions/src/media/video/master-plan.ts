@@ -2,8 +2,7 @@ import { FRAMES_PER_SECOND, type FrameRange } from '@showfinch/contracts';
 import type { Video } from './probe';
 import { displayedSize, isHdr, isInterlaced, type Size, type Track } from './tracks';
 
-const LONG_SIDE = 1920;
-const SHORT_SIDE = 1080;
+const MASTER_SIDES = { long: 1920, short: 1080 };
 const SMALLEST_HD_SIDE = 720;
 const DISPLAY_P3_AND_BT2020 = ['smpte432', 'bt2020'];
 const CHUNK_FRAMES = 60 * FRAMES_PER_SECOND;
@@ -29,7 +28,7 @@ export function planMaster(video: Video): MasterPlan {
   const { picture, sounds, startSeconds, frameCount } = video;
   const chunkCount = Math.ceil(frameCount / CHUNK_FRAMES);
   return {
-    ...masterSize(displayedSize(picture)),
+    ...fitWithin(displayedSize(picture), MASTER_SIDES),
     pictureTrack: picture.index,
     soundTracks: sounds.map(({ index }) => index),
     startSeconds,
@@ -52,11 +51,11 @@ function chunkFrom({ keyframes, startSeconds, frameCount }: Video, start: number
   };
 }
 
-function masterSize({ width, height }: Size): Size {
+export function fitWithin({ width, height }: Size, sides: { long: number; short: number }): Size {
   const scale = Math.min(
     1,
-    LONG_SIDE / Math.max(width, height),
-    SHORT_SIDE / Math.min(width, height),
+    sides.long / Math.max(width, height),
+    sides.short / Math.min(width, height),
   );
   // 4:2:0 video has one colour for each 2×2 pixels, so its sides are even.
   const even = (side: number): number => Math.max(2, 2 * Math.round((side * scale) / 2));
