@@ -10,7 +10,7 @@ import { newRecordingId, titleFromDate } from './new-take';
 import type { RecorderPorts } from './recorder-ports';
 import { followScreenTakes } from './screen-takes';
 
-export interface RecorderState {
+interface RecorderState {
   live: LiveState | null;
   /** The take that has just ended, until the app has opened it. */
   endedId: string | null;
@@ -39,6 +39,7 @@ export class Recorder {
     stopReasons: {},
   }));
   private live: LiveTake | null = null;
+  private isOpen = false;
 
   constructor(
     private readonly ports: RecorderPorts,
@@ -51,6 +52,7 @@ export class Recorder {
     for (const { id, kind, status } of this.queue.takes()) {
       if (kind === 'camera' && status === 'recording') this.end(id, 'recovered');
     }
+    this.isOpen = true;
     const stops = [
       this.followScreen(),
       this.ports.liveIndicator.onStop((id) => {
@@ -59,6 +61,7 @@ export class Recorder {
       this.queue.watch(() => this.stopIfDiscarded()),
     ];
     return () => {
+      this.isOpen = false;
       stops.forEach((stop) => stop());
       this.release();
       this.store.setState(this.store.getInitialState());
@@ -67,6 +70,7 @@ export class Recorder {
 
   /** Does nothing if the user declines the system's prompt. Rejects if the writer can't start. */
   async start({ mode, facing, withMicrophone }: TakeOptions): Promise<void> {
+    if (!this.isOpen) throw new Error('No queue is open to keep the take');
     if (this.live) return;
     const take = this.goLive(newRecordingId(), mode);
     try {

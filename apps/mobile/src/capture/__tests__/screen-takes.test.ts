@@ -99,3 +99,11 @@ test("another account does not take over the first one's broadcast", async () =>
   await rig.launch('kim');
   expect(rig.queue.takes()).toEqual([]);
 });
+
+test('no take starts while the queue can’t be read, since none would be kept', async () => {
+  const rig = new CaptureRig();
+  jest.spyOn(rig.phone.storage, 'getAllKeys').mockRejectedValue(new Error('Storage is busy'));
+  void rig.launch();
+
+  await expect(rig.record({ mode: 'screen' })).rejects.toThrow('No queue is open');
+});
