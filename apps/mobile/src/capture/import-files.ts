@@ -63,7 +63,7 @@ function takeOf(file: PickedFile, context: LibraryContext, createdAt: number): N
     id,
     filePath: id,
     kind: isPhoto ? 'importPhoto' : 'importVideo',
-    title: titleFromFileName(name) || titleFromDate(createdAt),
+    title: titleFromFileName(name) ?? titleFromDate(createdAt),
     aspect: width && height ? aspectOf(width, height) : undefined,
     createdAt,
     ...context,

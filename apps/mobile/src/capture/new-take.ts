@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '@showfinch/contracts';
+import { MAX_TITLE_LENGTH, oneLine, titleSchema } from '@showfinch/contracts';
 import { i18n } from '../i18n';
 
 const ID_LENGTH = 20;
@@ -20,14 +20,9 @@ export function titleFromDate(time: number): string {
   });
 }
 
-/** The name without its extension, cut to a title's length. It may come out empty. */
-export function titleFromFileName(name: string): string {
-  const halfOfAnEmoji = /[\uD800-\uDBFF]$/;
-  return name
-    .normalize()
-    .replace(/\.[a-z\d]{2,4}$/i, '')
-    .replace(/\s+/g, ' ')
-    .slice(0, MAX_TITLE_LENGTH)
-    .replace(halfOfAnEmoji, '')
-    .trim();
+/** The name without its extension, cut to a title's length, or null if that makes no title. */
+export function titleFromFileName(name: string): string | null {
+  const stem = oneLine(name.replace(/\.[a-z\d]{2,4}$/i, ''));
+  const { value, error } = titleSchema.validate(stem.slice(0, MAX_TITLE_LENGTH));
+  return error ? null : value;
 }

@@ -36,7 +36,7 @@ test('any file name gives a title that the server accepts', async () => {
     await importChosen(rig, { name });
     expect(titleSchema.required().validate(rig.queue.takes()[0]?.title).error).toBeUndefined();
   });
-  await fc.assert(property, { seed: 7, examples: [[''], ['.mp4'], [' .mov']] });
+  await fc.assert(property, { seed: 7, examples: [[''], ['.mp4'], [' .mov'], ['\u200b.mp4']] });
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { emailSchema } from '@showfinch/contracts';
 
 /** Marks of text direction and width, which mail apps copy along with an address. */
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const INVISIBLE = /\p{Cf}/gu;
 /** The word before `<address>`, which is a name even where it reads like `sam.lee`. */
 const NAME_BEFORE_ADDRESS = /(^|[\s,;])[^\s,;@<>]+ *</g;
 const SEPARATORS = /[\s,;:|/<>()[\]"“”、。،•]+/;
