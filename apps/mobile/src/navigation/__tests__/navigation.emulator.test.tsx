@@ -23,6 +23,19 @@ describe('links', () => {
     expect(await phone.see('Sent to me')).toBeOnTheScreen();
   });
 
+  test('a link does not open under a question of the screen before', async () => {
+    const { shareUrl } = await aRecording(server, await aUser(server), { title: 'Sent to me' });
+    const phone = await aPhone(await aUser(server));
+    await phone.tap('Settings');
+    await phone.tap('Sign out');
+    await phone.see('Sign out?');
+
+    phone.ports.links.open(shareUrl);
+
+    await phone.see('Sent to me');
+    expect(phone.front.getAllByText('Sent to me')[0]).toBeOnTheScreen();
+  });
+
   test('a link that launches the app opens its recording', async () => {
     const { shareUrl } = await aRecording(server, await aUser(server), { title: 'Sent to me' });
     const phone = await aPhone(await aUser(server));
