@@ -17,7 +17,7 @@ import { rethrow } from './firebase-errors';
 import { liveQuery, type Live } from './live';
 import { write } from './write';
 
-export type NewComment = Pick<Comment, 'recordingId' | 'parentId' | 'timestampMs' | 'body'>;
+type NewComment = Pick<Comment, 'recordingId' | 'parentId' | 'timestampMs' | 'body'>;
 
 function commentsOf({ db }: Backend, recordingId: string): CollectionReference {
   return collection(db, 'recordings', recordingId, 'comments');

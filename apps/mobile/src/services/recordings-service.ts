@@ -21,7 +21,7 @@ import { call } from './call';
 import { liveDocument, liveQuery, type Live } from './live';
 import { write } from './write';
 
-export interface LibraryView {
+interface LibraryView {
   uid: string;
   context: LibraryContext;
   /** Null shows every folder. */

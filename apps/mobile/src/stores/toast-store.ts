@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ToastState {
+interface ToastState {
   toast: { text: string } | null;
   show(text: string): void;
   hide(): void;

@@ -6,7 +6,6 @@ export const tw = create({
     colors,
     extend: {
       borderRadius: {
-        tile: '11px',
         chip: '12px',
         control: '14px',
         track: '16px',

@@ -9,7 +9,7 @@ export interface Step {
   worksOffline?: boolean;
 }
 
-export interface StepEvents {
+interface StepEvents {
   onProgress(): void;
   /** Takes the upload off the phone. */
   onDone(upload: Upload): Promise<void>;

@@ -10,7 +10,7 @@ import { removeFromPhone } from './upload-steps';
 /** How long to wait when the app's storage cannot be read. */
 const REREAD_MS = 2000;
 
-export interface QueuePorts extends RunnerPorts {
+interface QueuePorts extends RunnerPorts {
   storage: AppStorage;
 }
 

@@ -22,7 +22,7 @@ import { MomentList } from './MomentList';
 import { Notice } from './Notice';
 import type { Playhead } from './use-current-index';
 
-export type InsightTab = 'summary' | 'chapters' | 'transcript';
+type InsightTab = 'summary' | 'chapters' | 'transcript';
 
 interface TabProps {
   insights: InsightsContent;
