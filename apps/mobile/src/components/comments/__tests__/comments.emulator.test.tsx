@@ -8,10 +8,15 @@ import { waitFor } from '../../../../../../dev/testing/wait-for';
 
 const server = localServer();
 
-async function aMemberAt42(fields = {}) {
+async function aVideo(fields = {}) {
   const { owner, member, recording } = await aTeamVideo(fields);
-  const phone = await aPhoneWatching(`${recording.shareUrl}?t=42`, member);
-  return { phone, owner, member, id: recording.id };
+  const watchAt42 = () => aPhoneWatching(`${recording.shareUrl}?t=42`, member);
+  return { owner, member, id: recording.id, watchAt42 };
+}
+
+async function aMemberAt42(fields = {}) {
+  const { id, watchAt42 } = await aVideo(fields);
+  return { id, phone: await watchAt42() };
 }
 
 function stored(recordingId: string, body: string) {
@@ -40,9 +45,10 @@ test('a comment on an edited version is stored in the master’s time', async ()
 });
 
 test('a reply to a reply attaches to the root', async () => {
-  const { phone, owner, member, id } = await aMemberAt42();
+  const { owner, member, id, watchAt42 } = await aVideo();
   const root = await aComment(server, id, member, { timestampMs: 7000 });
   await aComment(server, id, owner, { timestampMs: 7000, parentId: root.id });
+  const phone = await watchAt42();
 
   await phone.tap('Reply to Olive Owner');
   await phone.type('Replying to Olive Owner', 'Agreed');
@@ -52,8 +58,9 @@ test('a reply to a reply attaches to the root', async () => {
 });
 
 test('tapping a comment’s time seeks', async () => {
-  const { phone, owner, id } = await aMemberAt42();
+  const { owner, id, watchAt42 } = await aVideo();
   await aComment(server, id, owner, { timestampMs: 7000 });
+  const phone = await watchAt42();
 
   await phone.tap('Go to 0:07');
 
@@ -61,9 +68,10 @@ test('tapping a comment’s time seeks', async () => {
 });
 
 test('deleting one’s comment leaves a placeholder above a reply, which one cannot delete', async () => {
-  const { phone, owner, member, id } = await aMemberAt42();
+  const { owner, member, id, watchAt42 } = await aVideo();
   const root = await aComment(server, id, member, { body: 'Oops' });
   await aComment(server, id, owner, { parentId: root.id });
+  const phone = await watchAt42();
   await phone.see('Reply by Olive Owner');
 
   await phone.tap('Delete comment');
@@ -127,9 +135,10 @@ test('a double tap on an emoji is one reaction and no error', async () => {
 });
 
 test('a reaction shows over the video only at its moment', async () => {
-  const { phone, owner, id } = await aMemberAt42();
+  const { owner, id, watchAt42 } = await aVideo();
   await aReaction(server, id, owner, { emoji: '👍', timestampMs: 42_000 });
   await aReaction(server, id, owner, { emoji: '🎉', timestampMs: 50_000 });
+  const phone = await watchAt42();
   await phone.see('Someone reacted with 👍');
 
   await phone.ports.video.playTo(50_500);
