@@ -152,7 +152,7 @@ describe('spaces', () => {
     await phone.relaunch();
 
     await phone.see('Roadmap');
-    expect(phone.view.getByRole('tab', { name: 'General' })).toBeSelected();
+    expect(phone.view.getByRole('button', { name: 'General' })).toBeSelected();
   });
 
   test('a removed member lands in My Caps, with the team’s cached list gone', async () => {
@@ -161,7 +161,7 @@ describe('spaces', () => {
     await call('removeMember', { orgId, userId: member.uid }, owner);
 
     await phone.see('No recordings yet');
-    expect(phone.view.getByRole('tab', { name: 'My Caps' })).toBeSelected();
+    expect(phone.view.getByRole('button', { name: 'My Caps' })).toBeSelected();
     expect(JSON.stringify(phone.ports.storage.items)).not.toContain('Roadmap');
   });
 });

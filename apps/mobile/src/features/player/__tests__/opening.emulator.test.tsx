@@ -135,7 +135,7 @@ test('failed insights hide their tabs and say "Transcript unavailable"', async (
   const phone = await aPhoneAt(recording.shareUrl, member);
 
   await phone.see('Transcript unavailable');
-  expect(phone.view.queryByRole('tab', { name: /Summary|Chapters|Transcript/ })).toBeNull();
+  expect(phone.view.queryByRole('button', { name: /Summary|Chapters|Transcript/ })).toBeNull();
 });
 
 test('a photo shows with no controls and no moments', async () => {
