@@ -3,7 +3,7 @@ import { useRuntime } from './use-runtime';
 
 const KEY = 'preferences/captions';
 
-export interface CaptionsSetting {
+interface CaptionsSetting {
   isOn: boolean;
   toggle(): void;
 }

@@ -14,7 +14,7 @@ const DATE_FORMAT = new Intl.DateTimeFormat(i18n.language, {
 const COUNT_FORMAT = new Intl.NumberFormat(i18n.language);
 
 /** "5m ago" within a week, then the date. Hermes has no `Intl.RelativeTimeFormat`. */
-export function formatAge(time: number, now = Date.now()): string {
+export function formatAge(time: number, now: number): string {
   const age = now - time;
   if (age < MINUTE) return i18n.t('common.age.now');
   if (age < HOUR) return i18n.t('common.age.minutes', { count: Math.floor(age / MINUTE) });

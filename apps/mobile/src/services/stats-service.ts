@@ -5,6 +5,14 @@ import { call } from './call';
 import { liveQuery, type Live } from './live';
 import { recordingsIn } from './recordings-service';
 
+export async function countView(
+  backend: Backend,
+  shareSlug: string,
+  password?: string,
+): Promise<void> {
+  await call(backend, 'countView', password ? { shareSlug, password } : { shareSlug });
+}
+
 export function getStats(backend: Backend, context: LibraryContext): Promise<Stats> {
   return call(backend, 'getStats', context);
 }

@@ -14,7 +14,7 @@ export type Media = Pick<
   'playbackUrl' | 'urlLifetimeMs' | 'version' | 'durationMs' | 'keptRanges'
 >;
 
-export interface PlaybackState {
+interface PlaybackState {
   /** Null until there is something to play. */
   url: string | null;
   durationMs: number;

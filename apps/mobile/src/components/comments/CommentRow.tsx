@@ -2,8 +2,8 @@ import { formatClock, type Comment } from '@showfinch/contracts';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAge } from '../../hooks/use-age';
 import { useUser } from '../../hooks/use-session';
-import { formatAge } from '../../i18n/format';
 import { tw } from '../../theme/tw';
 import { Avatar } from '../Avatar';
 import { Text } from '../Text';
@@ -25,6 +25,7 @@ export const CommentRow = memo(function CommentRow(
   const isMine = useUser().id === comment.authorId;
   const isReply = comment.parentId !== null;
   const name = comment.authorName;
+  const age = useAge(comment.createdAt);
   const moment = onSeek && !isReply && <Moment atMs={comment.atMs} onSeek={onSeek} />;
 
   if (comment.deleted) {
@@ -52,7 +53,7 @@ export const CommentRow = memo(function CommentRow(
         <Text selectable>{comment.body}</Text>
         <View style={tw`-mt-2 flex-row flex-wrap items-center gap-x-3`}>
           <Text variant="caption" color="muted">
-            {formatAge(comment.createdAt)}
+            {age}
           </Text>
           <Action
             text={t('comments.reply')}

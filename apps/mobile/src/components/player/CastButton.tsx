@@ -5,17 +5,16 @@ import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import Tv from 'lucide-react-native/icons/tv';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useCastDevice } from '../../hooks/use-cast-device';
 import { useRuntime } from '../../hooks/use-runtime';
 import type { CastDevice } from '../../ports/cast';
-import { colors } from '../../theme/colors';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
+import { Spinner } from '../Spinner';
 
 export function CastButton(): ReactNode {
   const { t } = useTranslation();
@@ -66,14 +65,15 @@ function Receivers({ onConnected }: { onConnected(): void }): ReactNode {
   const { cast } = useRuntime().ports;
   const [devices, setDevices] = useState<CastDevice[]>();
   const connect = useMutation({ mutationFn: cast.connect, onSuccess: onConnected });
-  const spinner = <ActivityIndicator color={colors.blue} />;
 
   return (
     <>
       <cast.Search onFound={setDevices} />
       {connect.isError && <Banner icon={MonitorOff} tone="red" text={t('player.cast.failed')} />}
       <RowGroup>
-        {!devices && <Row icon={CastIcon} title={t('player.cast.searching')} trailing={spinner} />}
+        {!devices && (
+          <Row icon={CastIcon} title={t('player.cast.searching')} trailing={<Spinner />} />
+        )}
         {devices?.length === 0 && (
           <Row
             icon={MonitorOff}
@@ -88,7 +88,7 @@ function Receivers({ onConnected }: { onConnected(): void }): ReactNode {
             icon={Tv}
             title={name}
             disabled={connect.isPending}
-            trailing={connect.isPending && connect.variables === id ? spinner : undefined}
+            trailing={connect.isPending && connect.variables === id ? <Spinner /> : undefined}
             onPress={() => connect.mutate(id)}
           />
         ))}

@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/use-action';
 import { useCopy } from '../../hooks/use-copy';
 import type { Opening } from '../../hooks/use-opened-recording';
@@ -11,10 +10,10 @@ import { usePlayheadClock } from '../../hooks/use-playback';
 import { useRuntime } from '../../hooks/use-runtime';
 import { errorMessage } from '../../i18n/error-message';
 import type { Playback } from '../../stores/playback-store';
-import { colors } from '../../theme/colors';
 import { AppError } from '../../utils/app-error';
 import { RowGroup } from '../Card';
 import { Row } from '../Row';
+import { Spinner } from '../Spinner';
 import { fileNameOf } from './file-name';
 
 /** The ways to pass on a recording that is ready, besides its plain link. */
@@ -101,7 +100,7 @@ function FileRow({
       tone={share.error ? 'red' : 'green'}
       title={t(opened.kind === 'importPhoto' ? 'player.file.photo' : 'player.file.video')}
       subtitle={share.isPending ? t('player.file.downloading', { percent }) : restingText}
-      trailing={share.isPending && <ActivityIndicator color={colors.blue} />}
+      trailing={share.isPending && <Spinner />}
       onPress={share.isPending ? cancel : share.mutate}
     />
   );

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Playback } from '../../stores/playback-store';
-import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
+import { Spinner } from '../Spinner';
 import { StageNotice } from './StageNotice';
 
 /** Over the picture: a spinner while it buffers, and Retry once it has failed. */
@@ -31,7 +31,7 @@ export function PlaybackTrouble({ playback }: { playback: Playback }): ReactNode
   return (
     <View style={[tw`absolute inset-0 items-center justify-center`, { pointerEvents: 'none' }]}>
       <View style={tw`rounded-full bg-stageScrim p-3`}>
-        <ActivityIndicator aria-label={t('player.buffering')} size="large" color={colors.white} />
+        <Spinner label={t('player.buffering')} size="large" color="white" />
       </View>
     </View>
   );

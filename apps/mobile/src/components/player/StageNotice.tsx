@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
-import { colors } from '../../theme/colors';
+import { ScrollView } from 'react-native';
 import { tw } from '../../theme/tw';
+import { AnnouncedText } from '../AnnouncedText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 
 interface StageNoticeProps {
@@ -34,11 +35,11 @@ export function StageNotice({
       {icon ? (
         <Icon icon={icon} color={isFailure ? 'stageRed' : 'stageBlue'} size={28} />
       ) : (
-        <ActivityIndicator color={colors.stageBlue} style={tw`h-7`} />
+        <Spinner color="stageBlue" style={tw`h-7`} />
       )}
-      <Text aria-live="polite" variant="cardTitle" color="white" style={tw`text-center`}>
+      <AnnouncedText variant="cardTitle" color="white" style={tw`text-center`}>
         {title}
-      </Text>
+      </AnnouncedText>
       {text !== undefined && (
         <Text variant="caption" color="stageText" style={tw`max-w-80 text-center`}>
           {text}

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatAge } from '../../i18n/format';
+import { useAge } from '../../hooks/use-age';
 import { tw } from '../../theme/tw';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../IconButton';
@@ -22,7 +22,8 @@ export function WatchHeader({ facts, children }: WatchHeaderProps): ReactNode {
   const { title, ownerName, createdAt, viewCount } = facts;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const views = t('player.views', { count: viewCount });
+  const age = useAge(createdAt);
+  const views = t('common.viewCount', { count: viewCount });
   return (
     <View style={tw`min-h-14 flex-row items-center px-1.5`}>
       <IconButton
@@ -40,7 +41,7 @@ export function WatchHeader({ facts, children }: WatchHeaderProps): ReactNode {
             {ownerName}
           </Text>
           <Text {...ONE_LINE} variant="caption" color="stageText" style={tw`flex-1 pl-1`}>
-            {`· ${formatAge(createdAt)} · ${views}`}
+            {`· ${age} · ${views}`}
           </Text>
         </View>
       </View>

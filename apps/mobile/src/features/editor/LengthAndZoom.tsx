@@ -4,6 +4,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AnnouncedText } from '../../components/AnnouncedText';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { tw } from '../../theme/tw';
@@ -27,15 +28,14 @@ export function LengthAndZoom({ state, view }: LengthAndZoomProps): ReactNode {
   return (
     <View style={tw`min-h-11 flex-row items-center pl-4 pr-1.5`}>
       <View style={tw`flex-1`}>
-        <Text
-          aria-live="polite"
+        <AnnouncedText
           variant="row"
           color="white"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={tw`tabular-nums`}
         >
           {t('editor.length', { length: formatDuration(keptMs) })}
-        </Text>
+        </AnnouncedText>
         <Text variant="caption" color="stageText" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {cutsAnything(state)
             ? t('editor.shorterBy', { length: formatDuration(state.durationMs - keptMs) })

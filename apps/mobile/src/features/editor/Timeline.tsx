@@ -1,15 +1,14 @@
 import { formatClock } from '@showfinch/contracts';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useRuntime } from '../../hooks/use-runtime';
 import { getFilmstrip } from '../../services/edits-service';
 import type { Playback } from '../../stores/playback-store';
-import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
 import type { Editing } from './editing';
 import { Frames, STRIP_HEIGHT } from './Frames';
@@ -22,7 +21,6 @@ import { shows, ticksOf, timeAt, xOf, type Viewport } from './viewport';
 /** The ruler moves the playhead. On the strip, a tap selects, a drag scrolls and a pinch zooms. */
 export function Timeline({ editing, shown }: { editing: Editing; shown: TimelineView }): ReactNode {
   const { version, playback, state, dispatch } = editing;
-  const { t } = useTranslation();
   const { backend } = useRuntime();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const view = { ...shown, width: width - 2 * GUTTER };
@@ -83,13 +81,7 @@ export function Timeline({ editing, shown }: { editing: Editing; shown: Timeline
             {filmstrip && (
               <Frames filmstrip={filmstrip} view={view} durationMs={state.durationMs} />
             )}
-            {isPending && (
-              <ActivityIndicator
-                aria-label={t('common.loading')}
-                color={colors.stageText}
-                style={tw`flex-1`}
-              />
-            )}
+            {isPending && <Spinner color="stageText" style={tw`flex-1`} />}
             <Pieces editing={editing} view={view} />
           </View>
         </GestureDetector>

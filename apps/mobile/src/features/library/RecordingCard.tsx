@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDuration, type Recording } from '@showfinch/contracts';
-import type { LucideIcon } from 'lucide-react-native';
-import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Count } from '../../components/Count';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StatusPill } from '../../components/StatusPill';
@@ -15,7 +13,6 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useAge } from '../../hooks/use-age';
 import { useShowRecording } from '../../hooks/use-show-recording';
-import { formatCount } from '../../i18n/format';
 import { shadows } from '../../theme/shadows';
 import { tw } from '../../theme/tw';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -97,21 +94,8 @@ function LengthBadge({ recording }: { recording: Recording }): ReactNode {
 function Counts({ recording }: { recording: Recording }): ReactNode {
   return (
     <View style={tw`flex-row gap-2`}>
-      <Count icon={Eye} of="views" count={recording.viewCount} />
-      <Count icon={MessageCircle} of="comments" count={recording.commentCount} />
-    </View>
-  );
-}
-
-function Count(props: { icon: LucideIcon; of: 'views' | 'comments'; count: number }): ReactNode {
-  const { icon, of, count } = props;
-  const { t } = useTranslation();
-  return (
-    <View style={tw`flex-row items-center gap-1`}>
-      <Icon icon={icon} color="muted" size={14} />
-      <Text variant="caption" color="muted" aria-label={t(`library.card.${of}`, { count })}>
-        {formatCount(count)}
-      </Text>
+      <Count field="viewCount" of={recording} />
+      <Count field="commentCount" of={recording} />
     </View>
   );
 }

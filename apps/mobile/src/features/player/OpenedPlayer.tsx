@@ -9,7 +9,7 @@ import { useAction } from '../../hooks/use-action';
 import type { Opening } from '../../hooks/use-opened-recording';
 import { usePlayback, useStartMoment } from '../../hooks/use-playback';
 import { useShareLink } from '../../hooks/use-share-link';
-import { countView } from '../../services/views-service';
+import { countView } from '../../services/stats-service';
 import { ViewerDetails } from './ViewerDetails';
 
 interface OpenedPlayerProps {

@@ -7,8 +7,8 @@ import { LinkCard } from '../../components/player/LinkCard';
 import { PassOnRows } from '../../components/player/PassOnRows';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useAge } from '../../hooks/use-age';
 import type { Opening } from '../../hooks/use-opened-recording';
-import { formatAge } from '../../i18n/format';
 import type { Playback } from '../../stores/playback-store';
 import { tw } from '../../theme/tw';
 
@@ -20,6 +20,7 @@ interface ViewerDetailsProps {
 export function ViewerDetails({ opening, playback }: ViewerDetailsProps): ReactNode {
   const { title, ownerName, createdAt, role, shareUrl } = opening.opened;
   const { t } = useTranslation();
+  const age = useAge(createdAt);
   return (
     <>
       <Card style={tw`gap-0 pb-1`}>
@@ -29,7 +30,7 @@ export function ViewerDetails({ opening, playback }: ViewerDetailsProps): ReactN
         <Row
           leading={<Avatar name={ownerName} />}
           title={ownerName}
-          subtitle={role === 'guest' ? t('player.guest') : formatAge(createdAt)}
+          subtitle={role === 'guest' ? t('player.guest') : age}
         />
       </Card>
       <LinkCard url={shareUrl} title={title} />

@@ -64,13 +64,13 @@ export function ManageRows({
         icon={ChartColumn}
         tone="green"
         title={t('detail.stats')}
-        subtitle={t('player.views', { count: recording.viewCount })}
+        subtitle={t('common.viewCount', { count: recording.viewCount })}
         onPress={() => navigation.navigate('RecordingStats', { recordingId })}
       />
       <Row
         icon={MessageCircle}
         title={t('player.tabs.comments')}
-        subtitle={t('detail.comments', { count: recording.commentCount })}
+        subtitle={t('common.commentCount', { count: recording.commentCount })}
         onPress={onShowComments}
       />
     </RowGroup>

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Count } from '../../components/Count';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
-import { formatCount } from '../../i18n/format';
 import { shadows } from '../../theme/shadows';
 import { tw } from '../../theme/tw';
 import { COUNTS } from './counts';
@@ -17,7 +17,7 @@ import { COUNTS } from './counts';
 export function RecordingCounts({ recording }: { recording: Recording }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const spoken = COUNTS.map(({ field }) => t(`stats.${field}`, { count: recording[field] }));
+  const spoken = COUNTS.map(({ field }) => t(`common.${field}`, { count: recording[field] }));
   return (
     <Touchable
       aria-label={[recording.title, ...spoken].join(', ')}
@@ -30,13 +30,8 @@ export function RecordingCounts({ recording }: { recording: Recording }): ReactN
             {recording.title}
           </Text>
           <View style={tw`flex-row flex-wrap gap-x-3`}>
-            {COUNTS.map(({ field, icon }) => (
-              <View key={field} style={tw`flex-row items-center gap-1`}>
-                <Icon icon={icon} size={14} color="secondary" />
-                <Text variant="caption" color="secondary">
-                  {formatCount(recording[field])}
-                </Text>
-              </View>
+            {COUNTS.map(({ field }) => (
+              <Count key={field} field={field} of={recording} />
             ))}
           </View>
         </View>

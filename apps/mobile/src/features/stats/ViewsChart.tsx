@@ -28,14 +28,14 @@ export function ViewsChart({ days }: { days: DayViews[] }): ReactNode {
             {t('stats.chartTitle', { days: days.length })}
           </Text>
           <Text variant="cardTitle" color="blue">
-            {t('stats.viewCount', { count: total })}
+            {t('common.viewCount', { count: total })}
           </Text>
         </View>
         {total > 0 && (
           <Text variant="caption" color="secondary">
             {t('stats.bestDay', {
               day: formatDay(best.day),
-              views: t('stats.viewCount', { count: best.views }),
+              views: t('common.viewCount', { count: best.views }),
             })}
           </Text>
         )}
