@@ -11,6 +11,7 @@ const worklets = {
   name: 'worklets',
   transform(code, id) {
     const [filename] = id.split('?');
+    if (filename.includes('/.vite/')) return null;
     if (!/\.(js|tsx?)$/.test(filename) || !WORKLET_LIBRARIES.test(filename + code)) return null;
     return transformAsync(code, {
       filename,

@@ -9,7 +9,7 @@ import { functionPath, originOf } from '../addresses';
 import { currentBackend } from '../backend/backend';
 
 /** A refusal as a client gets it. Like a handler's own `Refusal`, it has `details.code`. */
-export class Refused extends Error {
+class Refused extends Error {
   constructor(
     message: string,
     readonly details: RefusalDetails,

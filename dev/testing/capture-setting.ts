@@ -5,7 +5,7 @@ import type { Footage } from '../stand-ins/capture/footage';
 import { FakeClock } from './clock';
 import { makeVideo, type VideoOptions } from './video';
 
-export function sha256(bytes: Uint8Array): string {
+function sha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex');
 }
 

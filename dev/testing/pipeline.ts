@@ -18,7 +18,7 @@ import { makeVideo, readCounters } from './video';
 const PART_COUNT = 3;
 
 /** One recording on a server of its own, which a test takes through its life a step at a time. */
-export class TestUpload {
+class TestUpload {
   constructor(
     readonly server: IsolatedServer,
     /** Calls as the owner. */

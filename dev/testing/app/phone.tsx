@@ -4,6 +4,7 @@ import { App } from '@showfinch/mobile/src/App';
 import { createRuntime, type Runtime } from '@showfinch/mobile/src/stores/runtime';
 import { act, within } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { Dimensions } from 'react-native';
 import { currentBackend } from '../../backend/backend';
@@ -25,6 +26,7 @@ export class Phone extends Hands {
     readonly radio: Radio,
   ) {
     super();
+    radio.onFirestoreQuiet(() => this.restartListeners());
   }
 
   get view(): Queries {
@@ -74,6 +76,17 @@ export class Phone extends Hands {
   async switchOff(): Promise<void> {
     await this.kill();
     this.radio.close();
+  }
+
+  /**
+   * The emulator can garble a listen stream when a write meets a listener that is just starting. The
+   * SDK then hears nothing for a minute or more, so a quiet stream is opened afresh.
+   */
+  private restartListeners(): void {
+    if (!this.app) return;
+    const { db } = this.app.runtime.backend;
+    void disableNetwork(db);
+    void enableNetwork(db);
   }
 
   private running(): { runtime: Runtime; view: Queries } {

@@ -4,9 +4,13 @@ import { pipeline } from 'node:stream';
 import { LOOPBACK, type Addresses } from '../../addresses';
 import type { FakeNetwork } from '../../stand-ins/core';
 
+const QUIET_MS = 6000;
+
 export interface Radio {
   /** Where the phone finds the backend. */
   addresses: Addresses;
+  /** Called whenever the connection to Firestore has carried nothing for some seconds. */
+  onFirestoreQuiet(listener: () => void): void;
   /** From now on the phone seems online, and no request gets a reply. */
   stall(): void;
   close(): void;
@@ -17,6 +21,7 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
   const relays: Server[] = [];
   const sockets = new Set<Socket>();
   let isStalled = false;
+  let quietListener: (() => void) | undefined;
   const cut = (): void => sockets.forEach((socket) => socket.destroy());
   network.watch((isOnline) => isOnline || cut());
 
@@ -25,6 +30,9 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
       if (!network.isOnline) return socket.resetAndDestroy();
       sockets.add(socket);
       if (isStalled) return socket;
+      if (port === backend.ports.firestore) {
+        socket.setTimeout(QUIET_MS).on('timeout', () => quietListener?.());
+      }
       return pipeline(socket, connect(port, backend.host), socket, () => sockets.delete(socket));
     });
     relays.push(relay);
@@ -41,6 +49,7 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
   };
   return {
     addresses: { host: LOOPBACK, ports },
+    onFirestoreQuiet: (listener) => (quietListener = listener),
     stall() {
       isStalled = true;
       cut();
