@@ -5,19 +5,12 @@ import {
   type Reaction,
   type User,
 } from '@showfinch/contracts';
-import {
-  collection,
-  doc,
-  getDoc,
-  serverTimestamp,
-  type CollectionReference,
-} from 'firebase/firestore';
+import { collection, doc, serverTimestamp, type CollectionReference } from 'firebase/firestore';
 import type { Backend } from './backend';
-import { rethrow } from './firebase-errors';
 import { liveQuery, type Live } from './live';
-import { write } from './write';
+import { createOnce, write } from './write';
 
-type NewComment = Pick<Comment, 'recordingId' | 'parentId' | 'timestampMs' | 'body'>;
+type NewComment = Pick<Comment, 'id' | 'recordingId' | 'parentId' | 'timestampMs' | 'body'>;
 
 function commentsOf({ db }: Backend, recordingId: string): CollectionReference {
   return collection(db, 'recordings', recordingId, 'comments');
@@ -35,22 +28,23 @@ export function liveReactions(backend: Backend, recordingId: string): Live<React
   return liveQuery(reactionsOf(backend, recordingId));
 }
 
-/** Gives the new comment's id. */
-export async function addComment(
+export function newCommentId(backend: Backend, recordingId: string): string {
+  return doc(commentsOf(backend, recordingId)).id;
+}
+
+/** Sending the same id again, after a reply that was lost, posts nothing twice. */
+export function addComment(
   backend: Backend,
   author: User,
-  comment: NewComment,
-): Promise<string> {
-  const reference = doc(commentsOf(backend, comment.recordingId));
-  const fields = {
+  { id, ...comment }: NewComment,
+): Promise<void> {
+  return createOnce(backend, doc(commentsOf(backend, comment.recordingId), id), {
     ...comment,
     authorId: author.id,
     authorName: author.displayName,
     deleted: false,
     createdAt: serverTimestamp(),
-  };
-  await write(backend, (changes) => changes.set(reference, fields));
-  return reference.id;
+  });
 }
 
 export function deleteComment(backend: Backend, { recordingId, id }: Comment): Promise<void> {
@@ -58,14 +52,9 @@ export function deleteComment(backend: Backend, { recordingId, id }: Comment): P
   return write(backend, (changes) => changes.update(reference, DELETED_COMMENT));
 }
 
-/** The rules refuse a repeat within the same second of video, which is no failure to the user. */
-export async function addReaction(backend: Backend, reaction: Omit<Reaction, 'id'>): Promise<void> {
+/** A repeat within the same second of video changes nothing. */
+export function addReaction(backend: Backend, reaction: Omit<Reaction, 'id'>): Promise<void> {
   const { recordingId, userId, emoji, timestampMs } = reaction;
   const reference = doc(reactionsOf(backend, recordingId), reactionId(userId, emoji, timestampMs));
-  try {
-    await write(backend, (changes) => changes.set(reference, reaction));
-  } catch (error) {
-    const earlier = await getDoc(reference).catch(rethrow);
-    if (!earlier.exists()) throw error;
-  }
+  return createOnce(backend, reference, reaction);
 }

@@ -1,4 +1,10 @@
-import { runTransaction, type Transaction } from 'firebase/firestore';
+import {
+  getDoc,
+  runTransaction,
+  type DocumentReference,
+  type Transaction,
+} from 'firebase/firestore';
+import { errorCodeOf } from '../utils/app-error';
 import type { Backend } from './backend';
 import { rethrow } from './firebase-errors';
 
@@ -8,4 +14,19 @@ import { rethrow } from './firebase-errors';
  */
 export async function write({ db }: Backend, make: (changes: Transaction) => void): Promise<void> {
   await runTransaction(db, async (changes) => make(changes), { maxAttempts: 1 }).catch(rethrow);
+}
+
+/** Creates a document that the rules let nobody overwrite. One that is there already is no failure. */
+export async function createOnce(
+  backend: Backend,
+  reference: DocumentReference,
+  fields: object,
+): Promise<void> {
+  try {
+    await write(backend, (changes) => changes.set(reference, fields));
+  } catch (error) {
+    if (errorCodeOf(error) !== 'notAllowed') throw error;
+    const earlier = await getDoc(reference).catch(rethrow);
+    if (!earlier.exists()) throw error;
+  }
 }

@@ -16,8 +16,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/use-action';
 import { useIsKeyboardShown } from '../../hooks/use-is-keyboard-shown';
 import { usePlayheadClock } from '../../hooks/use-playback';
+import { useRuntime } from '../../hooks/use-runtime';
 import { useUser } from '../../hooks/use-session';
-import { addComment } from '../../services/comments-service';
+import { addComment, newCommentId } from '../../services/comments-service';
 import type { Playback } from '../../stores/playback-store';
 import { colors } from '../../theme/colors';
 import { tw } from '../../theme/tw';
@@ -27,6 +28,8 @@ import { ErrorText } from '../ErrorText';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { EmojiBar } from './EmojiBar';
+
+const NO_DRAFT = { id: '', text: '', timestampMs: 0 };
 
 interface ComposerProps {
   opened: OpenedRecording;
@@ -43,25 +46,26 @@ export function Composer(props: ComposerProps): ReactNode {
   const { opened, playback, reactions, replyTo, onCancelReply, onDraftChange, onSent } = props;
   const { recordingId, keptRanges, kind } = opened;
   const { t } = useTranslation();
+  const { backend } = useRuntime();
   const user = useUser();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardShown = useIsKeyboardShown();
   const playheadClock = usePlayheadClock(playback);
   const input = useRef<TextInput>(null);
-  const [draft, setDraft] = useState({ text: '', timestampMs: 0 });
+  const [draft, setDraft] = useState(NO_DRAFT);
   const body = draft.text.trim();
   const isWriting = draft.text !== '' || replyTo !== null;
 
   const send = useAction(
-    async (backend) => {
+    async () => {
       if (commentBodySchema.validate(body).error) throw new AppError('invalidComment');
       const parentId = replyTo && (replyTo.parentId ?? replyTo.id);
       const { timestampMs } = replyTo ?? draft;
-      return addComment(backend, user, { recordingId, parentId, timestampMs, body });
+      return addComment(backend, user, { id: draft.id, recordingId, parentId, timestampMs, body });
     },
     {
       onSuccess(commentId) {
-        setDraft({ text: '', timestampMs: 0 });
+        setDraft(NO_DRAFT);
         Keyboard.dismiss();
         onSent(commentId);
       },
@@ -83,7 +87,8 @@ export function Composer(props: ComposerProps): ReactNode {
   }
 
   function type(text: string): void {
-    setDraft({ text, timestampMs: draft.text ? draft.timestampMs : currentMoment() });
+    const timestampMs = draft.text ? draft.timestampMs : currentMoment();
+    setDraft({ id: newCommentId(backend, recordingId), text, timestampMs });
   }
 
   function describe(): string {
