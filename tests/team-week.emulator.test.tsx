@@ -20,7 +20,7 @@ async function invite(owner: Phone, email: string) {
 
 async function recordAndShare(owner: Phone) {
   await owner.tap('General');
-  film(owner, { sound: 'flite=text=The invoice page is ready for review:voice=rms,adelay=8000' });
+  film(owner, { sound: 'flite=text=The new page is ready for review:voice=rms,adelay=8000' });
   await openRecorder(owner, 'Screen');
   await recordFor(owner, 20);
   await owner.tap('Stop');
@@ -104,8 +104,8 @@ test('a team’s week, from signing up to deleting an account, has no dead end',
   await member.see('Comment marker at 0:07');
 
   await member.tap('Transcript');
-  await member.see(/invoice/i, 90_000);
-  await searchTheSpace(member, 'invoice');
+  await member.see(/review/i, 90_000);
+  await searchTheSpace(member, 'review');
   await member.see(/Said at 0:0[23]/);
 
   await remove(owner, 'Max Member');

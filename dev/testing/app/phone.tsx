@@ -4,7 +4,13 @@ import { App } from '@showfinch/mobile/src/App';
 import { createRuntime, type Runtime } from '@showfinch/mobile/src/stores/runtime';
 import { act, within } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  type Firestore,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { Dimensions } from 'react-native';
 import { currentBackend } from '../../backend/backend';
@@ -53,6 +59,7 @@ export class Phone extends Hands {
     this.ports.screenRecorder.crash();
     showOnPhone(this.name, null);
     runtime.stop();
+    if (!this.radio.isStalled()) await listenersHaveEnded(runtime.backend.db);
     await deleteApp(runtime.backend.auth.app);
   }
 
@@ -93,6 +100,14 @@ export class Phone extends Hands {
     if (!this.app) throw new Error('The app is not running on this phone');
     return this.app;
   }
+}
+
+/**
+ * The emulator fails a write that it tries to tell a vanished listener of. Any read goes down the
+ * listeners' own stream, so once it is answered, the emulator has heard that they ended.
+ */
+async function listenersHaveEnded(db: Firestore): Promise<void> {
+  await getDocFromServer(doc(db, 'recordings/none')).catch(() => undefined);
 }
 
 /** Turns or unfolds the window, which all phones of a test share. */

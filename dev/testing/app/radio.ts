@@ -13,6 +13,7 @@ export interface Radio {
   onFirestoreQuiet(listener: () => void): void;
   /** From now on the phone seems online, and no request gets a reply. */
   stall(): void;
+  isStalled(): boolean;
   close(): void;
 }
 
@@ -50,6 +51,7 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
   return {
     addresses: { host: LOOPBACK, ports },
     onFirestoreQuiet: (listener) => (quietListener = listener),
+    isStalled: () => isStalled,
     stall() {
       isStalled = true;
       cut();
