@@ -9,7 +9,7 @@ import type { Unsubscribe } from '@showfinch/mobile/src/ports/unsubscribe';
 import { AppError } from '@showfinch/mobile/src/utils/app-error';
 import type { Bytes, FakeFiles } from './stand-ins/capture/files';
 
-export interface Call {
+interface Call {
   name: 'createUpload' | 'putPart' | 'complete' | 'report' | 'remove';
   recordingId: string;
   partNumber?: number;
@@ -18,7 +18,7 @@ export interface Call {
 /** `refused`: nothing happens. `replyLost`: it happens, yet fails. `garbled`: a part arrives wrong. */
 export type Fault = 'refused' | 'replyLost' | 'garbled';
 
-export interface FakeRecording extends RemoteState {
+interface FakeRecording extends RemoteState {
   upload: NewUpload;
   parts: Map<number, { bytes: Bytes; sha256: string }>;
   list: PartDigest[];

@@ -16,7 +16,7 @@ const HERMESC = join(
   `hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`,
 );
 
-export interface ReleaseBundle {
+interface ReleaseBundle {
   bytecodeMb: number;
   devTraces: string[];
 }

@@ -10,7 +10,7 @@ import { film } from './film';
 import { TALKS, type Talk } from './talks';
 import { formTeam, type DemoTeam } from './team';
 
-export interface Demo extends DemoTeam {
+interface Demo extends DemoTeam {
   /** By title. */
   recordings: Record<string, StartedUpload>;
 }

@@ -8,7 +8,7 @@ import { currentBackend } from '../backend/backend';
 import { ROOT } from '../paths';
 
 /** One cold instance of the deployed functions. `${origin}/${name}` reaches each of them. */
-export interface Instance {
+interface Instance {
   origin: string;
   /** What it has written to its log. */
   log(): string;

@@ -7,7 +7,7 @@ import { localServer } from '../backend/local-server';
 
 export { localServer };
 
-export interface QueuedTask {
+interface QueuedTask {
   functionName: string;
   payload: object;
 }

@@ -12,9 +12,9 @@ const SIGNS = {
   notFound: 'h2:has-text("not found")',
 };
 
-export type Shown = keyof typeof SIGNS;
+type Shown = keyof typeof SIGNS;
 
-export interface LinkVisit {
+interface LinkVisit {
   shows: Shown;
   /** All the text that the viewer sees. */
   text: string;

@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 const RAW_SOUND = ['-f', 's16le', '-ar', '16000', '-ac', '1'];
 const BYTES_PER_MS = 32;
 
-export interface SpeechOptions {
+interface SpeechOptions {
   /** One of flite's voices. The recogniser makes the fewest errors on `rms`. */
   voice?: 'rms' | 'slt' | 'awb';
   /** The silence before each sentence. */
@@ -17,7 +17,7 @@ export interface SpeechOptions {
   picture?: string;
 }
 
-export interface Speech {
+interface Speech {
   path: string;
   durationMs: number;
   /** Each sentence, with when it starts and ends. */

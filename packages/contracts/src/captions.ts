@@ -4,7 +4,7 @@ export const MAX_CAPTION_ROW_LENGTH = 42;
 const ROWS_PER_CUE = 2;
 
 /** What is on screen for a stretch of time. A line break in the text parts its rows. */
-export interface Cue extends Range {
+interface Cue extends Range {
   text: string;
 }
 

@@ -47,7 +47,7 @@ export interface DocumentChange<Document> {
 }
 
 /** What differs between the places where the functions run. */
-export interface Hosting {
+interface Hosting {
   secrets: GlobalOptions['secrets'];
   /** How many tasks of one kind may run at the same time. */
   tasksAtOnce: number | Expression<number>;

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 /** What an operator sets. `.env.example` says what each one means. */
-export interface Environment {
+interface Environment {
   SHARE_ORIGIN: string;
   MAIL_FROM: string;
   SMTP_URL: string;

@@ -8,7 +8,7 @@ import { hasSound } from '../media/video/tracks';
 import { withWorkspace } from '../media/workspace';
 import { toWebVtt } from './web-vtt';
 
-export interface InsightsTask {
+interface InsightsTask {
   recordingId: string;
   version: number;
 }

@@ -23,7 +23,7 @@ const INDEXED_FIELDS = ['title', 'spaceId', 'version', 'insightsState'] as const
 type Terms = Record<string, true>;
 
 /** `searchIndex/{id}`. Such a query comes back in the order of ids, so an id sorts newest first. */
-export interface SearchEntry {
+interface SearchEntry {
   id: string;
   recordingId: string;
   ownerId: string;

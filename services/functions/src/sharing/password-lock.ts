@@ -9,7 +9,7 @@ export const UNLOCK_LIFETIME_MS = 12 * 60 * 60 * 1000;
 const SCRYPT_COST = { N: 2 ** 14, r: 8, p: 5 };
 
 /** `recordings/{recordingId}/secrets/password`, which no client can read. */
-export interface PasswordLock {
+interface PasswordLock {
   salt: string;
   hash: string;
   /** Signs the unlocks that browsers keep. Replacing it ends them all. */

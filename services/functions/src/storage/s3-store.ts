@@ -5,7 +5,7 @@ import type { Readable } from 'node:stream';
 import { Refusal } from '../core/refusal';
 import { keyAsUrlPath, type ObjectStore, type StoredObject } from './object-store';
 
-export interface S3Settings {
+interface S3Settings {
   endpoint: string;
   region: string;
   bucket: string;

@@ -19,7 +19,7 @@ const FRAME_SIZES = {
   square: { frameWidth: 128, frameHeight: 128 },
 } as const;
 
-export type FilmstripLayout = Omit<Filmstrip, 'url'>;
+type FilmstripLayout = Omit<Filmstrip, 'url'>;
 
 /** At most one frame a second, which is how often a master has a keyframe. */
 export function layOutFilmstrip(aspect: Aspect, durationMs: number): FilmstripLayout {
