@@ -64,10 +64,10 @@ export function Composer(props: ComposerProps): ReactNode {
       return addComment(backend, user, { id: draft.id, recordingId, parentId, timestampMs, body });
     },
     {
-      onSuccess(commentId) {
+      onSuccess() {
         setDraft(NO_DRAFT);
         Keyboard.dismiss();
-        onSent(commentId);
+        onSent(draft.id);
       },
     },
   );
