@@ -18,15 +18,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, text, children }: EmptyStateProps): ReactNode {
-  const { isShort } = useWindowShape();
+  const { isShort, isNarrow } = useWindowShape();
+  const isCompact = isShort || isNarrow;
   return (
     <Card
       style={[
         tw`w-full max-w-page items-center self-center px-5`,
-        isShort ? tw`gap-1.5 py-3` : tw`py-7`,
+        isCompact ? tw`gap-1.5 py-3` : tw`py-7`,
       ]}
     >
-      <IconTile icon={icon} tone={tone} size={isShort ? 44 : 72} />
+      <IconTile icon={icon} tone={tone} size={isCompact ? 44 : 72} />
       <Text role="heading" variant="header" style={tw`text-center`}>
         {title}
       </Text>

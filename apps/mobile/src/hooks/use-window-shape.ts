@@ -5,10 +5,12 @@ interface WindowShape {
   isWide: boolean;
   /** Height is scarce, as on a phone on its side. */
   isShort: boolean;
+  /** The smallest phones, held upright. */
+  isNarrow: boolean;
 }
 
 export function useWindowShape(): WindowShape {
   const { width, height } = useWindowDimensions();
   const isShort = height < 480 && width > height;
-  return { isWide: width >= 720 || isShort, isShort };
+  return { isWide: width >= 720 || isShort, isShort, isNarrow: width < 360 };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useWindowShape } from '../../hooks/use-window-shape';
 import { tw } from '../../theme/tw';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -18,13 +19,14 @@ interface PanelTabsProps {
 /** Up to five tabs, more than `Segments` fits on a phone. They scroll where they don't fit. */
 export function PanelTabs({ tabs, active, note, onChange }: PanelTabsProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowShape();
   return (
     <View style={tw`border-b border-line`}>
       <ScrollView
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={tw`grow px-2.5`}
+        contentContainerStyle={tw`grow px-1.5`}
       >
         {tabs.map((tab) => (
           <Touchable
@@ -32,10 +34,13 @@ export function PanelTabs({ tabs, active, note, onChange }: PanelTabsProps): Rea
             role="tab"
             aria-selected={tab === active}
             onPress={() => onChange(tab)}
-            style={tw`grow items-center justify-end px-1.5`}
+            style={tw`grow items-center justify-end px-1`}
           >
             <View style={tw`gap-2.5 pt-3.5`}>
-              <Text variant="label" color={tab === active ? 'blue' : 'secondary'}>
+              <Text
+                variant={isNarrow ? 'small' : 'label'}
+                color={tab === active ? 'blue' : 'secondary'}
+              >
                 {t(`player.tabs.${tab}`)}
               </Text>
               <View style={[tw`h-0.75 rounded-t-full`, tab === active && tw`bg-blue`]} />
