@@ -41,6 +41,19 @@ export const scenes: Scenes = {
     await stage.shoot('editor-discard');
   },
 
+  async notLoaded(stage) {
+    const { owner, recording } = await aTeamVideo();
+    await stage.signIn(owner);
+    await stage.tap(recording.title);
+    await stage.see('Position');
+    await stage.stall('functions');
+    await stage.tap('Edit');
+    await stage.shoot('editor-loading');
+    await stage.goOffline();
+    await stage.tap('Remove silences');
+    await stage.shoot('editor-offline');
+  },
+
   async halfAnHour(stage) {
     const durationMs = 1_800_000;
     const { owner, recording } = await aTeamVideo({

@@ -20,6 +20,12 @@ export const scenes: Scenes = {
     await stage.see('Retry');
     await stage.shoot('library-error');
 
+    await stage.tap('Folders');
+    await stage.shoot('folders-loading');
+    await stage.goOffline();
+    await stage.shoot('folders-offline');
+    await stage.tap('Back');
+
     await stage.tap('New recording');
     await stage.shoot('library-add');
   },

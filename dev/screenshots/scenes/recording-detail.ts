@@ -17,6 +17,14 @@ export const scenes: Scenes = {
     await stage.shoot('detail-delete');
   },
 
+  async notLoaded(stage) {
+    const { owner, recording } = await aTeamVideo({ title: HARD_TEXT.longTitle });
+    await stage.signIn(owner);
+    await stage.stall('functions');
+    await stage.tap(recording.title);
+    await stage.shoot('detail-loading');
+  },
+
   async uploading(stage) {
     await stage.signIn(await aUser(stage.server));
     await stage.tap('Record');

@@ -7,6 +7,9 @@ export const scenes: Scenes = {
     const email = uniqueEmail();
     await stage.see('Send code');
     await stage.shoot('sign-in');
+    await stage.goOffline();
+    await stage.shoot('sign-in-offline');
+    await stage.mend();
 
     await stage.type('E-mail address', email);
     await stage.tap('Send code');
