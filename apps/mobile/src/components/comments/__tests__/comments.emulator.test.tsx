@@ -1,4 +1,5 @@
 import { commentsOf, reactionsOf } from '@showfinch/functions/src/core/collections';
+import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { aComment, aReaction } from '../../../../../../dev/testing/activity';
 import { aPhoneWatching } from '../../../../../../dev/testing/app/watching';
@@ -174,11 +175,13 @@ describe('with 500 comments', () => {
 
   test('progress does not render the list again', async () => {
     const phone = await aCrowdedList();
-    const { props } = await phone.see('Comments by moment');
+    const propsOfList = () => phone.view.getByLabelText('Comments by moment').props;
+    const before = propsOfList();
 
-    await phone.ports.video.playTo(55_000);
+    // Nothing is awaited, so no news from the backend can render the list in between.
+    act(() => void phone.ports.video.playTo(55_000));
 
-    await phone.see('Comment at 0:55');
-    expect((await phone.see('Comments by moment')).props === props).toBe(true);
+    expect(phone.view.getByLabelText('Comment at 0:55')).toBeOnTheScreen();
+    expect(propsOfList() === before).toBe(true);
   });
 });
