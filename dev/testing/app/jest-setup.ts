@@ -5,6 +5,10 @@ import { jest } from '@jest/globals';
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
+// On rare occasions the Firestore emulator fails a write because a listener has just gone. CI logs a
+// failed screen test and tries it once more; on a developer's machine every failure counts.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // The library's own mock, as its docs advise: without a native view it never learns the insets.
 jest.mock(
   'react-native-safe-area-context',
