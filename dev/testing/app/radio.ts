@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
 import { LOOPBACK, type Addresses } from '../../addresses';
 import type { FakeNetwork } from '../../stand-ins/core';
 
@@ -21,6 +20,7 @@ export interface Radio {
 export async function openRadio(backend: Addresses, network: FakeNetwork): Promise<Radio> {
   const relays: Server[] = [];
   const sockets = new Set<Socket>();
+  const emulatorEnds: Socket[] = [];
   let isStalled = false;
   let quietListener: (() => void) | undefined;
   const cut = (): void => sockets.forEach((socket) => socket.destroy());
@@ -29,12 +29,16 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
   async function relayTo(port: number): Promise<number> {
     const relay = createServer((socket) => {
       if (!network.isOnline) return socket.resetAndDestroy();
-      sockets.add(socket);
+      sockets.add(socket.on('error', () => sockets.delete(socket)));
       if (isStalled) return socket;
       if (port === backend.ports.firestore) {
         socket.setTimeout(QUIET_MS).on('timeout', () => quietListener?.());
       }
-      return pipeline(socket, connect(port, backend.host), socket, () => sockets.delete(socket));
+      // As with a real network, the far end is not told of a cut. Told, the Firestore emulator
+      // would fail a write that arrives at the same moment.
+      const emulatorEnd = connect(port, backend.host).on('error', () => socket.destroy());
+      emulatorEnds.push(emulatorEnd);
+      return socket.pipe(emulatorEnd).pipe(socket);
     });
     relays.push(relay);
     await once(relay.listen(0, LOOPBACK), 'listening');
@@ -58,6 +62,7 @@ export async function openRadio(backend: Addresses, network: FakeNetwork): Promi
     },
     close() {
       cut();
+      emulatorEnds.forEach((socket) => socket.destroy());
       relays.forEach((relay) => relay.close());
     },
   };
