@@ -15,7 +15,7 @@ import { liveIndicator } from './live-indicator';
 import { network } from './network';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
-import { pickers } from './pickers';
+import { createPickers } from './pickers';
 import { createPushGateway } from './push-gateway';
 import { screenAwake } from './screen-awake';
 import { createScreenRecorder } from './screen-recorder';
@@ -24,6 +24,7 @@ import { video } from './video';
 
 /** Every port on its real library. Native code calls the functions itself, at `functionsUrl`. */
 export function createAdapters(backend: Backend, functionsUrl: string): Ports {
+  const files = createFiles();
   return {
     clipboard,
     deviceInfo,
@@ -34,10 +35,10 @@ export function createAdapters(backend: Backend, functionsUrl: string): Ports {
     storage: createAsyncStorage('showfinch'),
     camera: createCamera(),
     clock,
-    files: createFiles(),
+    files,
     liveIndicator,
     permissions: createPermissions(),
-    pickers,
+    pickers: createPickers(files),
     screenAwake,
     screenRecorder: createScreenRecorder(functionsUrl),
     backgroundTransfer: createBackgroundTransfer(functionsUrl),

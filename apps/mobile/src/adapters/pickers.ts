@@ -7,13 +7,17 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
+import type { Files } from '../ports/files';
 import type { PickedFile, Pickers } from '../ports/pickers';
 import { keepRunningWhile } from './keep-running';
+import { measureFile } from './measure-file';
 
-export const pickers: Pickers = {
-  photoLibrary: () => keepRunningWhile(pickFromLibrary),
-  files: () => keepRunningWhile(pickFiles),
-};
+export function createPickers(files: Files): Pickers {
+  return {
+    photoLibrary: () => keepRunningWhile(pickFromLibrary),
+    files: () => keepRunningWhile(() => pickFiles(files)),
+  };
+}
 
 async function pickFromLibrary(): Promise<PickedFile[]> {
   const response = await launchImageLibrary({
@@ -26,10 +30,10 @@ async function pickFromLibrary(): Promise<PickedFile[]> {
   return response.assets?.map(fromAsset) ?? [];
 }
 
-async function pickFiles(): Promise<PickedFile[]> {
+async function pickFiles(files: Files): Promise<PickedFile[]> {
   try {
     const chosen = await pick({ type: [types.video, types.images], allowMultiSelection: true });
-    return await Promise.all(chosen.map(fromDocument));
+    return await Promise.all(chosen.map((document) => fromDocument(files, document)));
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
     throw error;
@@ -47,17 +51,19 @@ function fromAsset({ fileName = '', uri, type = '', width, height, duration }: A
   };
 }
 
-async function fromDocument({ uri, name, type }: DocumentPickerResponse): Promise<PickedFile> {
+async function fromDocument(
+  files: Files,
+  { uri, name, type }: DocumentPickerResponse,
+): Promise<PickedFile> {
   // Each copy gets a folder of its own, so one plain name serves them all.
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
   });
-  return {
-    name: name ?? '',
-    path: copy.status === 'success' ? pathOf(copy.localUri) : null,
-    isPhoto: type?.startsWith('image/') ?? false,
-  };
+  const path = copy.status === 'success' ? pathOf(copy.localUri) : null;
+  const isPhoto = type?.startsWith('image/') ?? false;
+  const measures = path === null ? {} : await measureFile(files, path, isPhoto);
+  return { name: name ?? '', path, isPhoto, ...measures };
 }
 
 function pathOf(fileUrl: string): string {
